@@ -1,0 +1,9 @@
+// How callsigns and registrations are told apart and compared.
+
+/** The airline's ICAO code, or null. `CFGAB` is a Canadian registration, not Condor. */
+export const airlineCodeOf = (callsign) =>
+  callsign && /^[A-Z]{3}\d/.test(callsign) ? callsign.slice(0, 3) : null;
+
+/** Registrations compare without case, spaces or hyphens of any kind. */
+export const registrationKey = (registration) =>
+  registration.toUpperCase().replace(/[\s\u2010-\u2015\u2212-]/g, "");
