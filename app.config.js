@@ -1,0 +1,72 @@
+// The app as Expo builds it. What differs between developers comes from the environment.
+import { APP_NAME } from "./src/config.js";
+import { darkPalette, lightPalette } from "./src/theme.js";
+
+// Unset values stay undefined, since Expo turns a null in `extra` into an empty object.
+const setting = (name) => process.env[name] || undefined;
+
+const bundleId = setting("BUNDLE_ID") ?? "com.example.liveplanespotting";
+const appGroup = `group.${bundleId}`;
+const iosGoogleMapsApiKey = setting("IOS_MAP_KEY");
+const androidGoogleMapsApiKey = setting("ANDROID_MAP_KEY");
+
+const LOCATION_REASON =
+  "Your location shows which aircraft are near and where to look, also on the lock screen " +
+  "during a session. Only a point rounded to about 1 km leaves this phone.";
+const MOTION_REASON = "The Finder follows the way you point the phone to guide you to an aircraft.";
+
+export default {
+  name: APP_NAME,
+  slug: "live-plane-spotting",
+  version: "1.0.0",
+  scheme: "liveplanespotting",
+  platforms: ["ios", "android", "web"],
+  orientation: "portrait",
+  userInterfaceStyle: "automatic",
+  icon: "./assets/icon.png",
+  ios: {
+    bundleIdentifier: bundleId,
+    appleTeamId: setting("APPLE_TEAM_ID"),
+    entitlements: { "com.apple.security.application-groups": [appGroup] },
+    infoPlist: { NSSupportsLiveActivities: true, RCTAsyncStorageExcludeFromBackup: true },
+  },
+  android: {
+    package: bundleId,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptive-icon.png",
+      backgroundColor: darkPalette.page,
+    },
+  },
+  web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
+  plugins: [
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/splash.png",
+        imageWidth: 160,
+        backgroundColor: lightPalette.page,
+        dark: { image: "./assets/splash-dark.png", backgroundColor: darkPalette.page },
+      },
+    ],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: LOCATION_REASON,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: MOTION_REASON,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: "./assets/notification-icon.png",
+      },
+    ],
+    ["expo-sensors", { motionPermission: MOTION_REASON }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: lightPalette.accent }],
+    ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+  ],
+  extra: {
+    feedUrl: setting("FEED_URL"),
+    feedContact: setting("FEED_CONTACT"),
+    hasMapKey: { ios: Boolean(iosGoogleMapsApiKey), android: Boolean(androidGoogleMapsApiKey) },
+  },
+};
