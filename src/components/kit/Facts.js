@@ -1,0 +1,74 @@
+// A ruled label and value, and a card of counts split by hairlines.
+import { View } from "react-native";
+import { formatCount } from "../../format.js";
+import { useIsLargeText, useStyles } from "../../hooks/usePalette.js";
+import { spacing } from "../../theme.js";
+import { AppText } from "./AppText.js";
+import { Panel } from "./Panel.js";
+
+/** A value that `isMeasured` is set in mono. */
+export function FactLine({ label, value, isMeasured, tone, testID }) {
+  const styles = useStyles(stylesFor);
+  return (
+    <View accessible style={styles.fact}>
+      <AppText tone="secondaryText">{label}</AppText>
+      <AppText
+        testID={testID}
+        variant={isMeasured ? "figureMedium" : "body"}
+        tone={tone}
+        style={styles.value}
+      >
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+/** `counts` is a list of `{ label, value }`. Each is read out as "12 tails". */
+export function CountStrip({ counts, style }) {
+  const styles = useStyles(stylesFor);
+  const isStacked = useIsLargeText() && counts.length > 2;
+  return (
+    <Panel isFlush style={[!isStacked && styles.strip, style]}>
+      {counts.map(({ label, value }, index) => {
+        const figure = typeof value === "number" ? formatCount(value) : value;
+        return (
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={`${figure} ${label.toLowerCase()}`}
+            style={[
+              styles.count,
+              !isStacked && styles.column,
+              index > 0 && (isStacked ? styles.ruledAbove : styles.ruledLeft),
+            ]}
+          >
+            <AppText variant="count">{figure}</AppText>
+            <AppText variant="narrowLabel" tone="secondaryText" isCentred>
+              {label}
+            </AppText>
+          </View>
+        );
+      })}
+    </Panel>
+  );
+}
+
+const stylesFor = (palette) => ({
+  fact: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.base,
+    paddingVertical: spacing.snug,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+  },
+  value: { flexGrow: 1, flexShrink: 1, textAlign: "right" },
+  strip: { flexDirection: "row", paddingVertical: spacing.snug },
+  count: { alignItems: "center", gap: spacing.hair, padding: spacing.hair },
+  column: { flex: 1 },
+  ruledLeft: { borderLeftWidth: 1, borderLeftColor: palette.hairline },
+  ruledAbove: { borderTopWidth: 1, borderTopColor: palette.hairline },
+});

@@ -1,0 +1,31 @@
+// The app's one confirmation sheet and one toast, which any action can call on.
+import { createStore } from "../store.js";
+
+export const confirmationStore = createStore(null);
+export const toastStore = createStore(null);
+
+/** Resolves to whether the user chose `verb`. `extra` is a second `{ label, onPress }` action. */
+export function askToConfirm({ label, title, sentence, undoNote, verb, isDestructive, extra }) {
+  confirmationStore.getSnapshot()?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (isConfirmed) => {
+      confirmationStore.set(null);
+      resolve(isConfirmed);
+    };
+    confirmationStore.set({ label, title, sentence, undoNote, verb, isDestructive, extra, answer });
+  });
+}
+
+/** `action` is an optional `{ label, onPress }`, such as Undo. */
+export const showToast = ({ title, detail, tone = "positive", action }) =>
+  toastStore.set({ title, detail, tone, action });
+
+/** Runs `work`, and tells the user under `failureTitle` if it fails. */
+export async function attempt(failureTitle, work) {
+  try {
+    return await work();
+  } catch (error) {
+    showToast({ title: failureTitle, detail: error.message, tone: "danger" });
+    return undefined;
+  }
+}
