@@ -1,0 +1,94 @@
+// Lays out Android's home-screen widget, in both palettes. The library turns it into a picture.
+import { FlexWidget, TextWidget } from "react-native-android-widget";
+import { APP_NAME } from "../config.js";
+import { joinFacts } from "../format.js";
+import {
+  corners,
+  darkPalette,
+  lightPalette,
+  spacing,
+  textStyles,
+  TOUCH_TARGET_PT,
+} from "../theme.js";
+import { ageLine, figuresLine } from "./surfaceWords.js";
+
+const line = (text, { fontSize }, color, fontFamily = "sans-serif") => (
+  <TextWidget text={text} maxLines={1} truncate="END" style={{ fontSize, color, fontFamily }} />
+);
+
+const button = (label, clickActionData, palette) => (
+  <FlexWidget
+    clickAction={label}
+    clickActionData={clickActionData}
+    accessibilityLabel={label}
+    style={{
+      flex: 1,
+      height: TOUCH_TARGET_PT,
+      alignItems: "center",
+      justifyContent: "center",
+      borderRadius: corners.card,
+      backgroundColor: palette.pressed,
+    }}
+  >
+    {line(label, textStyles.bodyStrong, palette.text, "sans-serif-medium")}
+  </FlexWidget>
+);
+
+const frame = (palette, accessibilityLabel, top, bottom) => (
+  <FlexWidget
+    clickAction="OPEN_APP"
+    accessibilityLabel={accessibilityLabel}
+    style={{
+      width: "match_parent",
+      height: "match_parent",
+      justifyContent: "space-between",
+      padding: spacing.snug,
+      borderRadius: corners.hero,
+      backgroundColor: palette.card,
+    }}
+  >
+    {top}
+    {bottom}
+  </FlexWidget>
+);
+
+function drawInvitation(palette) {
+  const invitation = "Open the app to see what is overhead.";
+  return frame(
+    palette,
+    invitation,
+    line(APP_NAME, textStyles.heading, palette.text, "serif"),
+    line(invitation, textStyles.small, palette.secondaryText),
+  );
+}
+
+function drawState(state, now, palette) {
+  const { title, subtitle, isLogged, credit, spotTicket, endTicket, staleAt, endsAt } = state;
+  const isOld = state.isOld || now >= staleAt;
+  const ink = isOld ? palette.secondaryText : palette.text;
+  const figures = joinFacts(figuresLine(state), isLogged && "Logged");
+  const age = ageLine({ ...state, isOld }, now);
+  const action = (label, ticket, validUntil) =>
+    ticket && now < validUntil
+      ? button(label, { ticket, validUntil, drawnAt: now }, palette)
+      : null;
+  return frame(
+    palette,
+    joinFacts(title, subtitle, figures, age),
+    <FlexWidget style={{ width: "match_parent" }}>
+      {line(title, textStyles.heading, ink, "serif")}
+      {line(subtitle, textStyles.small, palette.secondaryText)}
+      {figures ? line(figures, textStyles.figure, ink, "monospace") : null}
+      {line(joinFacts(age, credit), textStyles.tag, palette.secondaryText)}
+    </FlexWidget>,
+    <FlexWidget style={{ width: "match_parent", flexDirection: "row", flexGap: spacing.tight }}>
+      {action("Spotted", spotTicket, staleAt)}
+      {action("End", endTicket, endsAt)}
+    </FlexWidget>,
+  );
+}
+
+export function drawHomeWidget(state, now) {
+  const draw = (palette) => (state ? drawState(state, now, palette) : drawInvitation(palette));
+  return { light: draw(lightPalette), dark: draw(darkPalette) };
+}
