@@ -17,6 +17,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/tests/phone/**/*.test.js"],
+  moduleNameMapper: { "\\.db$": "<rootDir>/tests/support/referenceAsset.cjs" },
   resolver: "react-native-worklets/jest/resolver.js",
   setupFiles: ["<rootDir>/tests/support/setUp.js", "<rootDir>/tests/support/setUpPhone.js"],
   transformIgnorePatterns,
@@ -24,6 +25,7 @@ const phone = (platform) => ({
 
 export default {
   testTimeout: 60_000,
+  globalSetup: "<rootDir>/tests/support/buildReferenceOnce.cjs",
   projects: [
     {
       displayName: "node",

@@ -1,6 +1,10 @@
-// Runs Expo's command line with telemetry off.
+// Runs Expo's command line with telemetry off, once the database that the app bundles is there.
 import { spawn } from "node:child_process";
 import { createRequire } from "node:module";
+
+import { ensureReferenceFile } from "./support/openReference.js";
+
+ensureReferenceFile();
 
 const cli = createRequire(import.meta.url).resolve("expo/bin/cli");
 const expo = spawn(process.execPath, [cli, ...process.argv.slice(2)], {

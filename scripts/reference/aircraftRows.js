@@ -1,0 +1,110 @@
+// The rows of the types, type names, airlines and address blocks tables.
+import { nameKey, searchTerms } from "../../src/reference/text.js";
+import { groupBy, readOwnTable } from "./sources.js";
+
+const UNASSIGNED_COUNTRY = "ZZ";
+const ROTORCRAFT_SPECIES = ["H", "G", "T"];
+// The standing data lists powered sailplanes as landplanes, so their makers tell them apart.
+const GLIDER_MAKERS = /^(Schleicher|Schempp-Hirth|DG Flugzeugbau|Glaser-Dirks|Rolladen|Stemme)/i;
+
+const fullName = ({ Manufacturer, Model }) => `${Manufacturer} ${Model}`.trim();
+
+function shapeOf(model, wakeClass) {
+  if (ROTORCRAFT_SPECIES.includes(model.SpeciesCode)) return "helicopter";
+  if (GLIDER_MAKERS.test(model.Manufacturer)) return "glider";
+  if (wakeClass === "H" || wakeClass === "J") return "heavy";
+  return model.EngineTypeCode === "J" ? "jet" : "propeller";
+}
+
+/** A code lists every licensee. The maker with the most models in use is usually the original. */
+function longTailType(code, models) {
+  const active = models.filter(({ IsActive }) => IsActive === "1");
+  const makers = groupBy(active.length > 0 ? active : models, ({ Manufacturer }) => Manufacturer);
+  const [[model]] = [...makers.values()].sort((one, other) => other.length - one.length);
+  const wakeClass = model.WakeTurbulenceCode[0] ?? null;
+  return { code, name: fullName(model), wakeClass, shape: shapeOf(model, wakeClass) };
+}
+
+export function typeTables(standing) {
+  const estimates = readOwnTable("type-rank");
+  const ranks = new Map(
+    [...estimates, ...readOwnTable("type-rank-corrections")].map(({ type, frequencyRank }) => [
+      type,
+      Number(frequencyRank),
+    ]),
+  );
+  const rankOf = ({ code }) => ranks.get(code) ?? estimates.length + 1;
+  const byRank = (one, other) => rankOf(one) - rankOf(other);
+
+  const own = readOwnTable("types")
+    .map((row) => ({ ...row, name: `${row.maker} ${row.model}`.trim() }))
+    .sort(byRank);
+  const ownCodes = new Set(own.map(({ code }) => code));
+  // Codes that start with a hyphen stand for vehicles and masts.
+  const models = groupBy(
+    standing["model-type"].filter(({ ICAO }) => /^[A-Z0-9]{2,4}$/.test(ICAO)),
+    ({ ICAO }) => ICAO,
+  );
+  const longTail = [...models]
+    .filter(([code]) => !ownCodes.has(code))
+    .map(([code, rows]) => longTailType(code, rows));
+  const types = [...own, ...longTail].sort(byRank);
+
+  const names = [
+    ...types.map(({ code }) => [code, code]),
+    ...own.flatMap(({ code, name, model }) => [name, model].map((text) => [text, code])),
+    // People leave out the popular name: "Cessna 172" for "Cessna 172 Skyhawk".
+    ...own
+      .map(({ code, maker, model }) => [`${maker} ${model.split(" ")[0]}`, code])
+      .filter(([text]) => /\d/.test(text)),
+    ...types.flatMap(({ code }) => (models.get(code) ?? []).map((row) => [fullName(row), code])),
+  ];
+  return {
+    types: types.map((type) => ({
+      code: type.code,
+      name: type.name,
+      wake_class: type.wakeClass || null,
+      frequency_rank: rankOf(type),
+      shape: type.shape,
+      terms: searchTerms(type.code, type.name, type.model && nameKey(type.model)),
+    })),
+    type_names: names.map(([text, code]) => ({ key: nameKey(text), code })),
+  };
+}
+
+export function airlineRows(standing) {
+  const own = readOwnTable("airlines");
+  const routes = groupBy(standing.routes, ({ AirlineCode }) => AirlineCode);
+  const routeCount = ({ code }) => routes.get(code)?.length ?? 0;
+  const longTail = standing.airlines
+    .filter(({ ICAO, Name }) => /^[A-Z]{3}$/.test(ICAO) && Name)
+    .map(({ ICAO, IATA, Name }) => ({ code: ICAO, iata: IATA, name: Name }))
+    .sort((one, other) => routeCount(other) - routeCount(one));
+
+  // Our own table comes first, in its own order, and wins where both have a code.
+  return [...groupBy([...own, ...longTail], ({ code }) => code).values()].map(
+    ([{ code, iata, name }], prominence) => ({
+      code,
+      iata: iata || null,
+      name,
+      is_well_known: prominence < own.length ? 1 : 0,
+      prominence,
+      terms: searchTerms(name, name.includes(" ") && prominence < own.length && nameKey(name)),
+    }),
+  );
+}
+
+/** Flattens nested blocks, in which the smallest wins, into runs that do not overlap. */
+export function addressBlockRows(standing) {
+  const blocks = standing["code-blocks"]
+    .map((row) => ({ ...row, start: parseInt(row.Start, 16), end: parseInt(row.Finish, 16) + 1 }))
+    .sort((one, other) => one.end - one.start - (other.end - other.start));
+  return [...new Set([0, ...blocks.flatMap(({ start, end }) => [start, end])])].map((edge) => {
+    const block = blocks.find(({ start, end }) => start <= edge && edge < end);
+    return {
+      start: edge,
+      country: block && block.CountryISO2 !== UNASSIGNED_COUNTRY ? block.CountryISO2 : null,
+      is_military: block?.IsMilitary === "1" ? 1 : 0,
+    };
+  });
+}

@@ -1,0 +1,2 @@
+// The project's folder. CommonJS, because jest has no import.meta.
+module.exports = require("node:path").resolve(__dirname, "../..");

@@ -1,0 +1,2 @@
+// Metro turns an asset into a number. Under jest, this stands for the reference database.
+module.exports = 1;
