@@ -1,0 +1,34 @@
+// The logbook's database in a browser, where only one tab at a time can hold SQLite's files.
+import { LogbookError, unreadableLogbook } from "../logbook/logbookError.js";
+import { openStoredDatabase } from "./logbookFiles.js";
+
+export { openMemoryDatabase as openThrowawayDatabase } from "./logbookFiles.js";
+
+// After a reload, the page that is going away holds the lock a moment longer.
+const LOCK_WAIT_MS = 2000;
+
+let ownsLogbook = false;
+
+/** Takes a lock that the browser gives back when the tab closes. */
+const claimLogbook = () =>
+  new Promise((resolve, reject) => {
+    const holdForever = () => new Promise(() => resolve());
+    navigator.locks
+      .request("logbook", { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, holdForever)
+      .catch(reject);
+  });
+
+function explainRefusal(error) {
+  if (error.name !== "TimeoutError") throw unreadableLogbook(error);
+  throw new LogbookError(
+    "otherTab",
+    "The logbook is open in another tab. Close that tab, then reload this one.",
+    error,
+  );
+}
+
+export async function openLogbookDatabase() {
+  if (!ownsLogbook) await claimLogbook().catch(explainRefusal);
+  ownsLogbook = true;
+  return openStoredDatabase();
+}

@@ -1,0 +1,13 @@
+// Opens the logbook's SQLite databases, in the same way on a phone and in a browser.
+import { openDatabaseAsync } from "expo-sqlite";
+import { unreadableLogbook } from "../logbook/logbookError.js";
+
+const open = (name) =>
+  // A connection of its own, because a shared ":memory:" one would carry spots from demo to demo.
+  openDatabaseAsync(name, { useNewConnection: true }).catch((error) => {
+    throw unreadableLogbook(error);
+  });
+
+export const openStoredDatabase = () => open("logbook.db");
+
+export const openMemoryDatabase = () => open(":memory:");

@@ -1,0 +1,85 @@
+// Turns spots and detections into table rows and back, and inserts many rows in one statement.
+import uuid from "react-native-uuid";
+import { airlineCodeOf, registrationKey } from "../sky/identifiers.js";
+import { momentAt, sortKeyOf, timeOfDay } from "./moments.js";
+
+// With a spot's 19 columns this stays well inside SQLite's 32,766 parameters.
+export const ROWS_PER_STATEMENT = 500;
+
+export const newId = () => uuid.v4();
+
+export const tailKeyOf = (registration) => (registration && registrationKey(registration)) || null;
+
+const wholeFeet = (altFt) => (Number.isFinite(altFt) ? Math.round(altFt) : null);
+
+const aircraftColumns = ({ hex, callsign, registration, typeCode, route }) => ({
+  hex: hex ?? null,
+  callsign: callsign ?? null,
+  registration: tailKeyOf(registration) && registration.toUpperCase(),
+  typeCode: typeCode || null,
+  airlineCode: airlineCodeOf(callsign),
+  route: route ?? null,
+});
+
+export const spotRow = (spot) => ({
+  serial: spot.serial ?? null,
+  id: spot.id ?? newId(),
+  sessionId: spot.sessionId ?? null,
+  detectionId: spot.detectionId ?? null,
+  ...aircraftColumns(spot),
+  tailKey: tailKeyOf(spot.registration),
+  spottedAt: spot.spottedAt,
+  utcOffsetMin: spot.utcOffsetMin,
+  day: spot.day,
+  sortKey: sortKeyOf(spot),
+  distanceKm: spot.distanceKm ?? null,
+  altFt: wholeFeet(spot.altFt),
+  note: spot.note ?? "",
+  source: spot.source,
+});
+
+export function detectionRow(detection) {
+  const moment = momentAt(detection.firstSeen, detection.utcOffsetMin);
+  return {
+    id: detection.id ?? newId(),
+    sessionId: detection.sessionId,
+    ...aircraftColumns(detection),
+    firstSeen: moment.spottedAt,
+    lastSeen: Math.round(detection.lastSeen),
+    closestAt: Math.round(detection.closestAt),
+    minDistanceKm: detection.minDistanceKm,
+    minAltFt: wholeFeet(detection.minAltFt),
+    utcOffsetMin: moment.utcOffsetMin,
+    day: moment.day,
+    sortKey: sortKeyOf(moment),
+  };
+}
+
+const hoursAndMinutes = (moment) => timeOfDay(moment)?.slice(0, 5) ?? null;
+
+export const toSpot = ({ sortKey, ...row }) => ({ ...row, time: hoursAndMinutes(row) });
+
+export const DETECTION_COLUMNS =
+  "*, EXISTS (SELECT 1 FROM spots WHERE detectionId = detections.id) AS isConfirmed";
+
+export const toDetection = ({ sortKey, serial, ...row }) => ({
+  ...row,
+  time: hoursAndMinutes({ spottedAt: row.firstSeen, utcOffsetMin: row.utcOffsetMin }),
+  isConfirmed: Boolean(row.isConfirmed),
+});
+
+/** Inserts rows that share their columns, and returns what a RETURNING in `ending` asks for. */
+export async function insertRows(database, table, rows, ending = "") {
+  const returned = [];
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
+    const columns = Object.keys(batch[0]);
+    const placeholders = `(${columns.map(() => "?").join()})`;
+    const sql = `INSERT INTO ${table} (${columns.join()})
+      VALUES ${batch.map(() => placeholders).join()} ${ending}`;
+    const values = batch.flatMap((row) => columns.map((column) => row[column]));
+    if (ending.includes("RETURNING")) returned.push(...(await database.getAllAsync(sql, values)));
+    else await database.runAsync(sql, values);
+  }
+  return returned;
+}
