@@ -1,0 +1,26 @@
+// Timing for the benchmarks. They report ratios, which hold from one machine to another.
+import { performance } from "node:perf_hooks";
+
+const WARM_UP_RUNS = 2;
+
+/** The median time of `action`, which may be async. `before` runs untimed ahead of each run. */
+export async function medianMs(action, { runs = 15, before } = {}) {
+  const times = [];
+  for (let run = -WARM_UP_RUNS; run < runs; run++) {
+    const prepared = await before?.();
+    const start = performance.now();
+    await action(prepared);
+    if (run >= 0) times.push(performance.now() - start);
+  }
+  return times.sort((first, second) => first - second)[Math.floor(runs / 2)];
+}
+
+/** Prints `measured / baseline` beside its limit, and returns whether it is within it. */
+export function printRatio(label, measured, baseline, limit, unit = "ms") {
+  const ratio = measured / baseline;
+  const isMet = ratio <= limit;
+  const figures = `${measured.toFixed(2)} / ${baseline.toFixed(2)} ${unit}`;
+  const verdict = `${isMet ? "within" : "OVER"} ${limit}×`;
+  console.log(`  ${label.padEnd(52)}${ratio.toFixed(2).padStart(6)}×  ${verdict}  (${figures})`);
+  return isMet;
+}

@@ -1,0 +1,71 @@
+// Whether an aircraft is on its way into view, and how it will pass.
+import { FOOT_M, NEXT_PASS_CONE_DEG, NEXT_PASS_HORIZON_S } from "../config.js";
+import { initialBearingDeg, RADIANS, wrapBearing, wrapSigned } from "./geometry.js";
+import { KNOT_KM_S } from "./motion.js";
+import { elevationOf, slantOf, upKmAfter } from "./sightLine.js";
+import { isInView } from "./watchable.js";
+
+const HALVINGS = 8;
+const SAMPLES = 8;
+// Climbs level off soon. Descents go on, because most of them end on a runway.
+const CLIMB_LASTS_S = 60;
+const DESCENT_LASTS_S = 300;
+
+/** A quick test that spares most of the sky the full forecast. */
+export function mayBeInbound({ fix, heightM, rangeKm }, site) {
+  if (heightM === null || fix.trackDeg === null || fix.speedKt === null) return false;
+  const reachKm = fix.speedKt * KNOT_KM_S * NEXT_PASS_HORIZON_S;
+  if (rangeKm * Math.cos(NEXT_PASS_CONE_DEG * RADIANS) > reachKm) return false;
+  return Math.abs(wrapSigned(fix.trackDeg - initialBearingDeg(fix, site))) <= NEXT_PASS_CONE_DEG;
+}
+
+/** The pass that `aircraft` will make, or null if it fails a condition or stays out of view. */
+export function forecastPass(track, aircraft, site, settings) {
+  if (aircraft.closestInS === null || aircraft.closingRateKmMin <= 0) return null;
+  const offDeg = wrapSigned(aircraft.trackDeg - initialBearingDeg(aircraft, site));
+  if (Math.abs(offDeg) > NEXT_PASS_CONE_DEG) return null;
+  const speedKmS = aircraft.groundSpeedKt * KNOT_KM_S;
+  const abeamKm = Math.abs(aircraft.groundKm * Math.sin(offDeg * RADIANS));
+  const etaS = (aircraft.groundKm * Math.cos(offDeg * RADIANS)) / speedKmS;
+  if (abeamKm > settings.radiusKm || etaS >= NEXT_PASS_HORIZON_S) return null;
+
+  const nowUpKm = upKmAfter(track, site, aircraft.ageS);
+  const climbKmS = ((aircraft.verticalRateFtMin ?? 0) * FOOT_M) / 60_000;
+  const lastsS = climbKmS > 0 ? CLIMB_LASTS_S : DESCENT_LASTS_S;
+  const floorKm = Math.min(nowUpKm, (site.floorM - site.heightM) / 1000);
+  const upKmIn = (seconds) =>
+    Math.max(floorKm, nowUpKm + climbKmS * lastsS * (1 - Math.exp(-seconds / lastsS)));
+  const isInViewIn = (seconds) => {
+    const groundKm = slantOf(abeamKm, (etaS - seconds) * speedKmS);
+    return isInView(groundKm, elevationOf(groundKm, upKmIn(seconds)), settings);
+  };
+
+  const inViewS = firstMoment(isInViewIn, etaS);
+  if (inViewS === null) return null;
+  const upKm = upKmIn(etaS);
+  const sideDeg = aircraft.bearingDeg + offDeg + (offDeg > 0 ? -90 : 90);
+  return {
+    aircraft,
+    etaS,
+    inViewS,
+    closestKm: slantOf(abeamKm, upKm),
+    closestElevationDeg: elevationOf(abeamKm, upKm),
+    closestBearingDeg: wrapBearing(sideDeg),
+  };
+}
+
+/** The first second up to `lastS` at which `holds` does, or null. */
+function firstMoment(holds, lastS) {
+  const strideS = lastS / SAMPLES;
+  let sample = 1;
+  while (sample <= SAMPLES && !holds(sample * strideS)) sample++;
+  if (sample > SAMPLES) return null;
+  let before = (sample - 1) * strideS;
+  let after = sample * strideS;
+  for (let halving = 0; halving < HALVINGS; halving++) {
+    const middle = (before + after) / 2;
+    if (holds(middle)) after = middle;
+    else before = middle;
+  }
+  return after;
+}

@@ -1,0 +1,109 @@
+// An aircraft as seen from a site: `{ lat, lon, heightM, floorM, geoidM }`.
+import { ESTIMATE_AFTER_S, FOOT_M, POSITION_LIFETIME_S, SECOND_MS } from "../config.js";
+import { groundDistanceKm, initialBearingDeg, RADIANS } from "./geometry.js";
+import { climbedFt, KNOT_KM_S, project } from "./motion.js";
+import { isCurrent, isInView } from "./watchable.js";
+
+const SLOWEST_PASS_KT = 5;
+// The share of its speed at which a marker that has run ahead moves, until the aircraft catches up.
+const CREEP_SHARE = 0.25;
+
+export const elevationOf = (groundKm, upKm) => Math.atan2(upKm, groundKm) / RADIANS;
+
+export const slantOf = (groundKm, upKm) => Math.sqrt(groundKm * groundKm + upKm * upKm);
+
+export const ageOf = (track, now) => (now - track.fix.at) / SECOND_MS;
+
+/** Feet climbed since the fix. A descent ends at the ground. */
+function risenFt({ motion, heightM }, site, seconds) {
+  if (heightM === null) return 0;
+  return Math.max(climbedFt(motion, seconds), Math.min(0, (site.floorM - heightM) / FOOT_M));
+}
+
+/** Kilometres above the site, `seconds` after the fix. Zero on the ground or with no height. */
+export const upKmAfter = (track, site, seconds) =>
+  track.heightM === null
+    ? 0
+    : (track.heightM + risenFt(track, site, seconds) * FOOT_M - site.heightM) / 1000;
+
+/** How far along its path the aircraft is shown, in seconds of flight from its fix. */
+export function flownS(track, ageS) {
+  const seconds = Math.min(ageS, POSITION_LIFETIME_S);
+  const creptS = track.shownAheadS + (seconds - track.fix.ageS) * CREEP_SHARE;
+  return track.shownAheadS > 0 && creptS > seconds ? creptS : seconds;
+}
+
+/** The aircraft of a track at `now`, with everything that the views show. */
+export function describeAircraft(track, site, settings, now, clockShiftMs) {
+  const { fix, motion, heightM } = track;
+  const ageS = ageOf(track, now);
+  const seconds = Math.min(ageS, POSITION_LIFETIME_S);
+  const place = project(fix, motion, flownS(track, ageS));
+  const groundKm = groundDistanceKm(site, place);
+  const bearingDeg = initialBearingDeg(site, place);
+  const upKm = upKmAfter(track, site, seconds);
+  const distanceKm = slantOf(groundKm, upKm);
+  const isAirborne = heightM !== null;
+  const elevationDeg = isAirborne || fix.isOnGround ? elevationOf(groundKm, upKm) : null;
+  const watchable = isAirborne && isCurrent(ageS) && isInView(groundKm, elevationDeg, settings);
+
+  let closingRateKmMin = 0;
+  let closestInS = null;
+  if (place.trackDeg !== null && place.speedKt !== null && distanceKm > 0) {
+    const speedKmS = place.speedKt * KNOT_KM_S;
+    const aheadKm = -groundKm * Math.cos((place.trackDeg - bearingDeg) * RADIANS);
+    const climbKmMin = ((motion.climbFtMin ?? 0) * FOOT_M) / 1000;
+    closingRateKmMin = (aheadKm * speedKmS * 60 - upKm * climbKmMin) / distanceKm;
+    if (place.speedKt >= SLOWEST_PASS_KT) closestInS = aheadKm / speedKmS;
+  }
+  let altFt = fix.isOnGround ? "ground" : null;
+  if (fix.pressureFt !== null) altFt = Math.round(fix.pressureFt + risenFt(track, site, seconds));
+
+  return {
+    hex: fix.hex,
+    callsign: fix.callsign,
+    registration: fix.registration,
+    typeCode: fix.typeCode,
+    category: fix.category,
+    squawk: fix.squawk,
+    emergencyKind: fix.emergencyKind,
+    lat: place.lat,
+    lon: place.lon,
+    altFt,
+    groundSpeedKt: place.speedKt,
+    trackDeg: place.trackDeg,
+    verticalRateFtMin: motion.climbFtMin,
+    updatedAt: fix.at - clockShiftMs,
+    ageS,
+    isEstimate: ageS > ESTIMATE_AFTER_S,
+    groundKm,
+    distanceKm,
+    bearingDeg,
+    elevationDeg,
+    closingRateKmMin,
+    closestInS,
+    watchable,
+    group: fix.isOnGround ? "ground" : groupInAir(isAirborne, groundKm, elevationDeg, settings),
+    identity: track.identity,
+    route: track.route,
+    history: track.history,
+  };
+}
+
+// Age plays no part, so that a frozen sky keeps its groups.
+function groupInAir(isAirborne, groundKm, elevationDeg, settings) {
+  return isAirborne && isInView(groundKm, elevationDeg, settings) ? "overhead" : "low";
+}
+
+/** Where the aircraft will be seen, `inS` from an age of `ageS`. */
+export function sightAhead(track, site, ageS, inS) {
+  const place = project(track.fix, track.motion, flownS(track, ageS) + inS);
+  const upKm = upKmAfter(track, site, Math.min(ageS, POSITION_LIFETIME_S) + inS);
+  return {
+    lat: place.lat,
+    lon: place.lon,
+    bearingDeg: initialBearingDeg(site, place),
+    elevationDeg: elevationOf(groundDistanceKm(site, place), upKm),
+    inS,
+  };
+}

@@ -1,0 +1,87 @@
+// Asks the source and keeps the diagnostics. It is only ever handed the rounded position.
+import { readRecords } from "../feed/records.js";
+import { queryRadiusNm } from "../sky/rounding.js";
+import { createAnswerDating } from "./clocks.js";
+
+const REPEATING = "The feed is repeating an old answer.";
+
+const wordsOf = (error) => error?.message || String(error);
+
+export function createPoller({ steady, source, pace }) {
+  const dateAnswer = createAnswerDating();
+  let lastAskedAt = null;
+  let diagnostics = {
+    lastFetchAt: null,
+    latencyMs: null,
+    errorCount: 0,
+    lastError: null,
+    lastErrorAt: null,
+    paceMs: pace.intervalMs(steady.now(), false),
+    lastRequest: null,
+    bytesReceived: 0,
+    longestGapMs: 0,
+    skippedRecords: 0,
+    lastProblem: null,
+  };
+
+  function note(changes) {
+    diagnostics = { ...diagnostics, ...changes };
+  }
+
+  async function ask(request, askedAt) {
+    try {
+      const { ac, now, bytes } = await source.fetchNear(request.lat, request.lon, request.radiusNm);
+      const receivedAt = steady.now();
+      const { fixes, leftOut } = readRecords(ac);
+      note({
+        lastFetchAt: receivedAt - steady.shiftMs(),
+        latencyMs: receivedAt - askedAt,
+        bytesReceived: diagnostics.bytesReceived + (bytes ?? 0),
+        skippedRecords:
+          diagnostics.skippedRecords + leftOut.filter(({ rule }) => rule === "malformed").length,
+      });
+      return { fixes, leftOut, receivedAt, madeAt: dateAnswer(now, receivedAt) };
+    } catch (error) {
+      const failedAt = steady.now();
+      pace.failed(failedAt, Boolean(error?.isRateLimit));
+      note({
+        errorCount: diagnostics.errorCount + 1,
+        lastError: wordsOf(error),
+        lastErrorAt: failedAt - steady.shiftMs(),
+      });
+      return null;
+    }
+  }
+
+  return {
+    diagnostics: () => diagnostics,
+    noteProblem: (error) => note({ lastProblem: wordsOf(error) }),
+
+    /** `absorb(answer)` gives the count of new fixes, or null if the answer is no longer wanted. */
+    async poll({ home, radiusKm, background }, absorb) {
+      const askedAt = steady.now();
+      const isWide = !background && pace.isWideDue(askedAt);
+      const request = { lat: home.lat, lon: home.lon, radiusNm: queryRadiusNm(radiusKm, isWide) };
+      const gapMs = askedAt - (lastAskedAt ?? askedAt);
+      note({ lastRequest: request, longestGapMs: Math.max(diagnostics.longestGapMs, gapMs) });
+      lastAskedAt = askedAt;
+      pace.asked(askedAt);
+
+      const answer = await ask(request, askedAt);
+      const newFixCount = answer === null ? null : absorb(answer);
+      if (newFixCount !== null) {
+        const { fixes, madeAt, receivedAt } = answer;
+        const hasNews = madeAt === receivedAt || newFixCount > 0 || fixes.length === 0;
+        pace.answered({ askedAt, now: receivedAt, isWide, hasNews });
+        if (!hasNews && pace.health(receivedAt).status !== "fresh")
+          note({ lastProblem: REPEATING });
+      }
+      note({ paceMs: pace.intervalMs(steady.now(), background) });
+    },
+
+    /** A pause that the app chose, outside a session, is no gap between polls. */
+    rest() {
+      lastAskedAt = null;
+    },
+  };
+}

@@ -1,0 +1,49 @@
+// The session's lifecycle: one at a time, until it is stopped or its time is up.
+import { SESSION_LENGTH_MS } from "../config.js";
+
+const isSameSession = (first, second) => JSON.stringify(first) === JSON.stringify(second);
+
+export function createSessionLifecycle({ clock, logbook }) {
+  let session = null;
+
+  const isOverdue = () => session !== null && clock.now() >= session.endsAt;
+
+  async function reload() {
+    const stored = (await logbook.sessions.active()) ?? null;
+    if (!isSameSession(stored, session)) session = stored;
+  }
+
+  async function finish(status, endedAt) {
+    const { id } = session;
+    await logbook.sessions.finish(id, { status, endedAt });
+    if (session?.id === id) session = null;
+  }
+
+  async function expireIfDue() {
+    if (isOverdue()) await finish("expired", session.endsAt);
+  }
+
+  return {
+    /** An overdue session is over, even before the logbook has been told. */
+    active: () => (isOverdue() ? null : session),
+    isOverdue,
+    reload,
+    expireIfDue,
+
+    async start() {
+      await reload();
+      await expireIfDue();
+      const startedAt = clock.now();
+      session ??= await logbook.sessions.start({
+        startedAt,
+        endsAt: startedAt + SESSION_LENGTH_MS,
+      });
+    },
+
+    async stop() {
+      await expireIfDue();
+      // A clock that was set back must not give a session a negative length.
+      if (session !== null) await finish("ended", Math.max(clock.now(), session.startedAt));
+    },
+  };
+}

@@ -1,0 +1,157 @@
+// Everything known of each aircraft, by hex, built up from one answer after another.
+import { POSITION_LIFETIME_S, SECOND_MS } from "../config.js";
+import { hasMadeUpAddress, isEchoOf } from "../sky/echoes.js";
+import { groundDistanceKm, initialBearingDeg, RADIANS } from "../sky/geometry.js";
+import { createHeightModel } from "../sky/heights.js";
+import { estimateMotion, KNOT_KM_S } from "../sky/motion.js";
+
+const LIFETIME_MS = POSITION_LIFETIME_S * SECOND_MS;
+const NEARBY_KM = 100;
+const TRAIL_POINTS = 60;
+// The network's delay varies, so one fix heard twice gets two slightly different dates.
+const SAME_FIX_MS = 2 * SECOND_MS;
+const LONGEST_WAIT_S = 10;
+const ECHO_MEMORY_MS = 30 * SECOND_MS;
+const ECHO_SEARCH_KM = 5;
+
+const newTrack = (fix) => ({
+  fix,
+  earlier: null,
+  motion: estimateMotion(fix, null),
+  heightM: null,
+  rangeKm: 0,
+  trail: [],
+  shown: null,
+  shownAheadS: 0,
+  isEcho: false,
+  echoedAt: -Infinity,
+  agreeingFixes: 0,
+  identity: null,
+  route: null,
+  history: null,
+  isIdentified: false,
+  historyVersion: -1,
+  routedAt: -Infinity,
+  nearest: null,
+  hasPassed: false,
+});
+
+/** Seconds of flight by which the marker last shown is ahead of a new fix, if it can wait so long. */
+function leadS(shown, fix) {
+  if (shown === null || fix.ageS === 0 || fix.trackDeg === null || !fix.speedKt) return 0;
+  const offTrack = (initialBearingDeg(fix, shown) - fix.trackDeg) * RADIANS;
+  const seconds = (groundDistanceKm(fix, shown) * Math.cos(offTrack)) / (fix.speedKt * KNOT_KM_S);
+  return seconds > fix.ageS && seconds < fix.ageS + LONGEST_WAIT_S ? seconds : 0;
+}
+
+/** Names come and go between answers. A squawk or an emergency is never carried over. */
+function inheritNames(track, fix) {
+  const held = track.fix;
+  fix.callsign ??= held.callsign;
+  fix.registration ??= held.registration;
+  fix.typeCode ??= held.typeCode;
+  fix.category ??= held.category;
+  const isSame =
+    fix.callsign === held.callsign &&
+    fix.registration === held.registration &&
+    fix.typeCode === held.typeCode &&
+    fix.category === held.category;
+  if (isSame) return;
+  track.isIdentified = false;
+  track.historyVersion = -1;
+}
+
+/** Moves a track on to `fix`, and says whether that is a new position. */
+function advance(track, fix) {
+  const held = track.fix;
+  const isSamePlace = fix.lat === held.lat && fix.lon === held.lon;
+  const isHeardAgain = isSamePlace && Math.abs(fix.at - held.at) < SAME_FIX_MS;
+  if (fix.at < held.at && !isHeardAgain) return false;
+  inheritNames(track, fix);
+  track.fix = fix;
+  if (isHeardAgain) {
+    fix.at = held.at;
+    fix.ageS = held.ageS;
+    return false;
+  }
+  track.earlier = held;
+  track.motion = estimateMotion(fix, held);
+  track.shownAheadS = isSamePlace ? 0 : leadS(track.shown, fix);
+  if (!isSamePlace && track.trail.push({ lat: held.lat, lon: held.lon }) > TRAIL_POINTS) {
+    track.trail.shift();
+  }
+  return true;
+}
+
+export function createTracks() {
+  const byHex = new Map();
+  const heights = createHeightModel();
+  let all = [];
+
+  function markEchoes(moved, now) {
+    for (const track of moved) {
+      if (!hasMadeUpAddress(track.fix.hex)) continue;
+      const fliesWithAnother = all.some(
+        ({ fix, rangeKm }) =>
+          Math.abs(rangeKm - track.rangeKm) < ECHO_SEARCH_KM &&
+          !hasMadeUpAddress(fix.hex) &&
+          isEchoOf(track.fix, fix),
+      );
+      if (fliesWithAnother) track.echoedAt = now;
+      track.isEcho = now - track.echoedAt < ECHO_MEMORY_MS;
+    }
+  }
+
+  function dropExpired(now) {
+    let isChanged = false;
+    for (let index = 0; index < all.length; index++) {
+      const { at, hex } = all[index].fix;
+      if (now - at >= LIFETIME_MS) isChanged = byHex.delete(hex) || isChanged;
+    }
+    if (isChanged) all = [...byHex.values()];
+  }
+
+  return {
+    all: () => all,
+    get: (hex) => byHex.get(hex),
+    heightOf: (fix, site) => heights.heightM(fix, site.geoidM),
+    dropExpired,
+
+    /** Takes in an answer. Gives the tracks that moved, and their fixes near the site. */
+    absorb({ fixes, leftOut, madeAt, receivedAt }, site) {
+      const moved = [];
+      const nearbyFixes = [];
+      for (let index = 0; index < fixes.length; index++) {
+        const fix = fixes[index];
+        fix.at = madeAt - fix.ageS * SECOND_MS;
+        if (receivedAt - fix.at >= LIFETIME_MS) continue;
+        let track = byHex.get(fix.hex);
+        if (track === undefined) byHex.set(fix.hex, (track = newTrack(fix)));
+        else if (!advance(track, fix)) continue;
+        track.rangeKm = groundDistanceKm(site, fix);
+        moved.push(track);
+        if (track.rangeKm <= NEARBY_KM) nearbyFixes.push(fix);
+      }
+      for (const { hex, rule } of leftOut) if (rule === "notAircraft") byHex.delete(hex);
+      all = [...byHex.values()];
+      heights.learn(nearbyFixes, receivedAt);
+      for (const track of moved) track.heightM = heights.heightM(track.fix, site.geoidM);
+      markEchoes(moved, receivedAt);
+      return { moved, nearbyFixes };
+    },
+
+    /** Measures every track again, after the site has moved or its geoid has become known. */
+    remeasure(site) {
+      for (const track of all) {
+        track.rangeKm = groundDistanceKm(site, track.fix);
+        track.heightM = heights.heightM(track.fix, site.geoidM);
+      }
+    },
+
+    clear() {
+      byHex.clear();
+      heights.clear();
+      all = [];
+    },
+  };
+}
