@@ -1,4 +1,6 @@
 // The app as Expo builds it. What differs between developers comes from the environment.
+import { withLogbookBackup } from "./plugins/withLogbookBackup.js";
+import { withoutUnusedAbilities } from "./plugins/withoutUnusedAbilities.js";
 import { APP_NAME } from "./src/config.js";
 import { darkPalette, lightPalette } from "./src/theme.js";
 
@@ -14,6 +16,17 @@ const LOCATION_REASON =
   "Your location shows which aircraft are near and where to look, also on the lock screen " +
   "during a session. Only a point rounded to about 1 km leaves this phone.";
 const MOTION_REASON = "The Finder follows the way you point the phone to guide you to an aircraft.";
+
+const ANDROID_WIDGET = {
+  name: "NearestAircraft",
+  label: "Nearest aircraft",
+  description: "The last nearest aircraft, and where to look.",
+  minWidth: "250dp",
+  minHeight: "150dp",
+  targetCellWidth: 4,
+  targetCellHeight: 2,
+  resizeMode: "horizontal|vertical",
+};
 
 export default {
   name: APP_NAME,
@@ -32,6 +45,8 @@ export default {
   },
   android: {
     package: bundleId,
+    // Without it Android 12 and later slow the sensors, and the Finder stutters.
+    permissions: ["android.permission.HIGH_SAMPLING_RATE_SENSORS"],
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       backgroundColor: darkPalette.page,
@@ -39,6 +54,8 @@ export default {
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/favicon.png" },
   plugins: [
+    withoutUnusedAbilities,
+    withLogbookBackup,
     [
       "expo-splash-screen",
       {
@@ -63,6 +80,8 @@ export default {
     ["expo-sensors", { motionPermission: MOTION_REASON }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: lightPalette.accent }],
     ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
+    ["react-native-android-widget", { widgets: [ANDROID_WIDGET] }],
+    "@bacons/apple-targets",
   ],
   extra: {
     feedUrl: setting("FEED_URL"),
