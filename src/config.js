@@ -21,7 +21,12 @@ export const RATE_LIMIT_CAUTION_MS = 3 * MINUTE_MS;
 export const STALE_AFTER_MS = 30 * SECOND_MS;
 export const OFFLINE_AFTER_MS = 2 * MINUTE_MS;
 
+// The observer
+export const APPROXIMATE_BEYOND_M = 500;
+export const NO_FIX_AFTER_MS = 15 * SECOND_MS;
+
 // The sky
+export const SKY_REFRESH_MS = SECOND_MS;
 export const SMALLEST_RADIUS_KM = 5;
 export const LARGEST_RADIUS_KM = 50;
 export const DEFAULT_RADIUS_KM = 25;

@@ -12,10 +12,15 @@ const MARK_PT = 34;
 export function AppMark({ style }) {
   const styles = useStyles(stylesFor);
   const { accent, text } = usePalette();
-  const { size, dome, horizon, aircraft, aircraftPlacement } = brandMark;
+  const { viewBox, dome, horizon, aircraft, aircraftPlacement } = brandMark;
   return (
     <View style={[styles.line, style]}>
-      <Svg width={MARK_PT} height={MARK_PT} viewBox={`0 0 ${size} ${size}`} aria-hidden>
+      <Svg
+        width={MARK_PT}
+        height={MARK_PT}
+        viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.size} ${viewBox.size}`}
+        aria-hidden
+      >
         <Path
           d={dome + horizon}
           stroke={accent}

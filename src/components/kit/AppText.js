@@ -10,8 +10,12 @@ const LARGE_FACE_PT = 20;
 const LARGE_FACE_MOST_SCALE = 1.3;
 const SMALL_FACE_MOST_SCALE = 2;
 
-const mostScaleOf = (variant) =>
-  textStyles[variant].fontSize >= LARGE_FACE_PT ? LARGE_FACE_MOST_SCALE : SMALL_FACE_MOST_SCALE;
+function mostScaleOf(variant) {
+  // As in the system's own tab bars, four labels must always fit side by side.
+  if (variant === "tab") return 1;
+  const isLargeFace = textStyles[variant].fontSize >= LARGE_FACE_PT;
+  return isLargeFace ? LARGE_FACE_MOST_SCALE : SMALL_FACE_MOST_SCALE;
+}
 
 /** A style of the type scale, for text that cannot be an AppText. */
 export function scaledTextStyle(variant) {

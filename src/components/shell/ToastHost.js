@@ -1,7 +1,7 @@
 // Shows the outcome of the last action, above the tab bar or a pinned footer.
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { toastStore } from "../hooks/prompts.js";
-import { useStore } from "../hooks/useStore.js";
+import { toastStore } from "../../hooks/prompts.js";
+import { useStore } from "../../hooks/useStore.js";
 import { FloatingMessage } from "./FloatingMessage.js";
 
 const ABOVE_FOOTER_PT = 78;

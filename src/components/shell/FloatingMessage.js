@@ -1,11 +1,11 @@
 // A short message in ink that floats over the page, speaks itself, and leaves after a while.
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { PaletteContext, useStyles } from "../hooks/usePalette.js";
-import { corners, darkPalette, spacing } from "../theme.js";
-import { AppText } from "./kit/AppText.js";
-import { Button, RoundButton } from "./kit/Button.js";
-import { Icon } from "./kit/Icon.js";
+import { PaletteContext, useStyles } from "../../hooks/usePalette.js";
+import { corners, darkPalette, spacing } from "../../theme.js";
+import { AppText } from "../kit/AppText.js";
+import { Button, RoundButton } from "../kit/Button.js";
+import { Icon } from "../kit/Icon.js";
 
 /** `message` is `{ title, detail, tone, action }`. `onDismiss` must be stable. */
 export function FloatingMessage({ message, icon, stayMs, onDismiss, style }) {

@@ -1,12 +1,12 @@
 // Shows the question that an action is waiting on.
 import { View } from "react-native";
-import { confirmationStore } from "../hooks/prompts.js";
-import { useStyles } from "../hooks/usePalette.js";
-import { useStore } from "../hooks/useStore.js";
-import { spacing } from "../theme.js";
-import { AppText } from "./kit/AppText.js";
-import { Button } from "./kit/Button.js";
-import { Sheet } from "./kit/Sheet.js";
+import { confirmationStore } from "../../hooks/prompts.js";
+import { useStyles } from "../../hooks/usePalette.js";
+import { useStore } from "../../hooks/useStore.js";
+import { spacing } from "../../theme.js";
+import { AppText } from "../kit/AppText.js";
+import { Button } from "../kit/Button.js";
+import { Sheet } from "../kit/Sheet.js";
 
 export function ConfirmationHost() {
   const styles = useStyles(stylesFor);

@@ -1,0 +1,42 @@
+// Mark Spotted and Point, side by side.
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSpotting } from "../../hooks/useSpotting.js";
+import { spacing } from "../../theme.js";
+import { Button } from "../kit/Button.js";
+
+const PointButton = memo(function PointButton({ hex, disabled }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      label="Point"
+      icon="navigate-outline"
+      disabled={disabled}
+      onPress={() => navigation.navigate("Finder", { hex })}
+      style={styles.point}
+    />
+  );
+});
+
+export function SpotActions({ aircraft, isSpotted, canPoint = true, kind = "outlined" }) {
+  const { markSpotted } = useSpotting();
+  return (
+    <View style={styles.actions}>
+      <Button
+        label={isSpotted ? "Spotted" : "Mark Spotted"}
+        icon={isSpotted ? "checkmark" : "eye-outline"}
+        kind={isSpotted ? "done" : kind}
+        onPress={() => markSpotted(aircraft)}
+        style={styles.mark}
+      />
+      <PointButton hex={aircraft.hex} disabled={!canPoint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.tight },
+  mark: { flexGrow: 3 },
+  point: { flexGrow: 1 },
+});

@@ -1,0 +1,84 @@
+// A live list that holds its order under a finger. The figures in its rows keep moving.
+import { FlashList } from "@shopify/flash-list";
+import { useEffect, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../theme.js";
+
+// Long enough for a finger that lifts from a scroll to come down on a row.
+const SETTLE_MS = 1200;
+const DRAW_DISTANCE_PT = 120;
+// Rows are meant to change places, so the list must not scroll to follow one.
+const STAY_PUT = { disabled: true };
+
+const keyOf = ({ key }) => key;
+const kindOf = ({ kind }) => kind;
+
+function createGrip(setIsHeld) {
+  let timer;
+  let isDown = false;
+  const cancel = () => clearTimeout(timer);
+  function settle() {
+    cancel();
+    if (!isDown) timer = setTimeout(() => setIsHeld(false), SETTLE_MS);
+  }
+  function press() {
+    isDown = true;
+    cancel();
+    setIsHeld(true);
+  }
+  function lift() {
+    isDown = false;
+    settle();
+  }
+  const handlers = {
+    onTouchStart: press,
+    onTouchEnd: lift,
+    onTouchCancel: lift,
+    onPointerDown: press,
+    onPointerUp: lift,
+    onPointerLeave: lift,
+  };
+  function onScroll() {
+    setIsHeld(true);
+    settle();
+  }
+  return { handlers, onScroll, cancel };
+}
+
+function useSteadyItems(items, isHeld, order) {
+  const [held, setHeld] = useState(null);
+  if (isHeld && held?.order !== order) setHeld({ items, order });
+  if (!isHeld && held) setHeld(null);
+  return useMemo(() => {
+    if (!held) return items;
+    const latest = new Map(items.map((item) => [item.key, item]));
+    return held.items.map((item) => latest.get(item.key) ?? item);
+  }, [items, held]);
+}
+
+/** Each item has a `key` and a `kind`. A change of `order` is the user's own, and shows at once. */
+export function SteadyList({ items, order = "", renderItem, ...list }) {
+  const [isHeld, setIsHeld] = useState(false);
+  const [grip] = useState(() => createGrip(setIsHeld));
+  useEffect(() => grip.cancel, [grip]);
+  return (
+    <View style={styles.fill} {...grip.handlers}>
+      <FlashList
+        data={useSteadyItems(items, isHeld, order)}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        drawDistance={DRAW_DISTANCE_PT}
+        maintainVisibleContentPosition={STAY_PUT}
+        onScroll={grip.onScroll}
+        contentContainerStyle={styles.content}
+        {...list}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { paddingBottom: spacing.open },
+});

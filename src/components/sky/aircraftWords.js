@@ -1,0 +1,63 @@
+// What the sky views say about an aircraft, in one place so that they agree.
+import { LEVEL_FLIGHT_FT_MIN, REPEAT_SPOT_WINDOW_MS } from "../../config.js";
+import {
+  aircraftLabel,
+  altitudeFigure,
+  distanceFigure,
+  emergencyLabel,
+  lookSentence,
+  typeLabel,
+  unitsOf,
+} from "../../format.js";
+
+// Slower than this, an aircraft is passing by rather than coming or going.
+const ABEAM_KM_MIN = 0.1;
+
+const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "Approaching, descending" */
+export function movementPhrase({ group, closingRateKmMin, verticalRateFtMin }) {
+  if (group === "ground") return "";
+  const words = [
+    closingRateKmMin > ABEAM_KM_MIN && "approaching",
+    closingRateKmMin < -ABEAM_KM_MIN && "leaving",
+    verticalRateFtMin > LEVEL_FLIGHT_FT_MIN && "climbing",
+    verticalRateFtMin < -LEVEL_FLIGHT_FT_MIN && "descending",
+  ];
+  return capitalised(words.filter(Boolean).join(", "));
+}
+
+export const tagsOf = ({ emergencyKind, history, identity, isEstimate }) =>
+  [
+    emergencyKind && { label: emergencyLabel(emergencyKind), tone: "danger" },
+    history?.isNewType && { label: "New type", tone: "positive" },
+    history?.isNewTail && { label: "New tail", tone: "positive" },
+    identity?.isHeavy && { label: "Heavy", tone: "accent" },
+    identity?.isUnusual && { label: "Unusual", tone: "accent" },
+    identity?.isMilitary && { label: "Military", tone: "accent" },
+    isEstimate && { label: "Estimated", tone: "secondaryText" },
+  ].filter(Boolean);
+
+/** Marks a figure that rests on an old position. */
+export const estimated = ({ isEstimate }, figure) => (isEstimate ? `~${figure}` : figure);
+
+export const wasJustSpotted = ({ history }, time) =>
+  history?.lastSpottedAt != null && time - history.lastSpottedAt < REPEAT_SPOT_WINDOW_MS;
+
+function spokenAltitude(altFt, units) {
+  if (altFt === "ground") return "on the ground";
+  return altFt != null && `at ${altitudeFigure(altFt, units)} ${unitsOf(units).altitude.word}`;
+}
+
+/** The one sentence that a screen reader says for an aircraft. */
+export function spokenSentence(aircraft, units) {
+  const parts = [
+    aircraftLabel(aircraft),
+    typeLabel(aircraft),
+    ...tagsOf(aircraft).map(({ label }) => label.toLowerCase()),
+    spokenAltitude(aircraft.altFt, units),
+    `${distanceFigure(aircraft.distanceKm, units)} ${unitsOf(units).distance.word} away`,
+    movementPhrase(aircraft).toLowerCase(),
+  ];
+  return `${parts.filter(Boolean).join(", ")}: ${lookSentence(aircraft).toLowerCase()}`;
+}

@@ -1,0 +1,4 @@
+// What leaves the phone. Onboarding and Settings say it in the same words.
+
+export const PRIVACY_NOTE =
+  "Your exact position never leaves this phone. adsb.lol receives a point rounded to about a kilometre, and your IP address. While Map shows Google's map, Google receives the area viewed.";

@@ -1,0 +1,112 @@
+// The one running app, joined to the device. Screens and background tasks both start here.
+import { foreground } from "../device/foreground.js";
+import { askForLocation } from "../device/location";
+import { openReferenceDatabase } from "../device/referenceDatabase";
+import { eraseSettings, loadSettings, saveSettings } from "../device/settingsStorage.js";
+import { DEMO_PLACE } from "../feed/demoSky.js";
+import { createReference } from "../reference/reference.js";
+import { checkSettings, defaultSettings } from "../settings.js";
+import { createStore } from "../store.js";
+import { createLocator, observerAt } from "./locator.js";
+import { attachSessionSupport } from "./sessionSupport.js";
+import { openDemoWorld, openLiveWorld } from "./worlds.js";
+
+const DEMO_OBSERVER = observerAt(DEMO_PLACE);
+
+const clock = { now: () => Date.now() };
+let opening = null;
+
+async function openSettings() {
+  const store = createStore(await loadSettings());
+  return {
+    ...store,
+    async change(changes) {
+      store.set(checkSettings({ ...store.getSnapshot(), ...changes }));
+      await saveSettings(store.getSnapshot());
+    },
+  };
+}
+
+/** Keeps the engine in use told of the settings and the observer. Screens get `place` only. */
+function connectEngine({ world, settings, locator }) {
+  const place = createStore(null);
+
+  function placeObserver() {
+    const { engine, isDemo } = world.getSnapshot();
+    const { mode, observer, problem } = locator.getSnapshot();
+    const isBorrowed = isDemo && !observer;
+    engine.setObserver(isBorrowed ? DEMO_OBSERVER : observer);
+    const next = isBorrowed
+      ? { mode: "demo", problem: null, hasPosition: true }
+      : { mode, problem, hasPosition: Boolean(observer) };
+    if (JSON.stringify(next) !== JSON.stringify(place.getSnapshot())) place.set(next);
+  }
+  const passSettings = () => world.getSnapshot().engine.setSettings(settings.getSnapshot());
+
+  settings.subscribe(passSettings);
+  locator.subscribe(placeObserver);
+  world.subscribe(passSettings);
+  world.subscribe(placeObserver);
+  placeObserver();
+  return place;
+}
+
+async function openRuntime() {
+  const settings = await openSettings();
+  const shared = { clock, settings, reference: createReference(openReferenceDatabase) };
+  const live = await openLiveWorld(shared);
+  const world = createStore(live);
+  const locator = createLocator({ settings, foreground, onError: live.engine.recordProblem });
+
+  async function leaveDemo() {
+    const demo = world.getSnapshot();
+    if (!demo.isDemo) return;
+    await demo.engine.stopSession();
+    world.set(live);
+    demo.engine.dispose();
+    await demo.logbook.close();
+  }
+
+  const runtime = {
+    clock,
+    settings,
+    world,
+    place: connectEngine({ world, settings, locator }),
+    acceptFix: locator.acceptFix,
+    leaveDemo,
+
+    async startDemo() {
+      if (!world.getSnapshot().isDemo) world.set(await openDemoWorld(shared));
+    },
+
+    async locateByDevice() {
+      if (!(await askForLocation())) return false;
+      await settings.change({ manualLat: null, manualLon: null, manualName: null });
+      locator.restart();
+      return true;
+    },
+
+    locateByHand: ({ lat, lon, name }) =>
+      settings.change({ manualLat: lat, manualLon: lon, manualName: name }),
+
+    async clearAllData() {
+      await leaveDemo();
+      await live.engine.stopSession();
+      await live.logbook.clear();
+      await runtime.sessionSupport.wipe();
+      await eraseSettings();
+      settings.set(defaultSettings);
+    },
+  };
+  runtime.sessionSupport = attachSessionSupport(runtime);
+  return runtime;
+}
+
+/** A start that failed is tried afresh on the next call. */
+export function getRuntime() {
+  opening ??= openRuntime().catch((error) => {
+    opening = null;
+    throw error;
+  });
+  return opening;
+}

@@ -1,0 +1,45 @@
+// A world is an engine with all that it is handed. There is the live one, and the demo.
+import uuid from "react-native-uuid";
+import { feedAddress } from "../device/feedAddress";
+import { openLogbookDatabase, openThrowawayDatabase } from "../device/logbookDatabase";
+import { createAdsbSource } from "../feed/adsbSource.js";
+import { createDemoSky } from "../feed/demoSky.js";
+import { openLogbook } from "../logbook/logbook.js";
+import { createEngine } from "../watch/engine.js";
+import { createChannels } from "./channels.js";
+
+async function openWorld({ clock, settings, source, reference, database, isDemo }) {
+  const logbook = await openLogbook({ database, clock });
+  const channels = createChannels({
+    getEngine: () => engine,
+    getSettings: settings.getSnapshot,
+    clock,
+    isDemo,
+  });
+  const engine = createEngine({
+    clock,
+    source,
+    logbook,
+    reference,
+    settings: settings.getSnapshot(),
+    ...channels,
+  });
+  await engine.restore();
+  return { id: uuid.v4(), engine, logbook, reference, isDemo, ...channels };
+}
+
+export const openLiveWorld = async (shared) =>
+  openWorld({
+    ...shared,
+    source: createAdsbSource(feedAddress),
+    database: await openLogbookDatabase(),
+    isDemo: false,
+  });
+
+export const openDemoWorld = async (shared) =>
+  openWorld({
+    ...shared,
+    ...createDemoSky(shared),
+    database: await openThrowawayDatabase(),
+    isDemo: true,
+  });

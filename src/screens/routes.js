@@ -1,0 +1,15 @@
+// Every screen, by its route name.
+import { AircraftScreen } from "./AircraftScreen.js";
+import { OnboardingScreen } from "./OnboardingScreen.js";
+import { SkyScreen } from "./SkyScreen.js";
+
+export const tabRoutes = [
+  { name: "Sky", component: SkyScreen, options: { title: "Sky", icon: "airplane-outline" } },
+];
+
+export const onboardingRoutes = [{ name: "Onboarding", component: OnboardingScreen }];
+
+/** Open both during onboarding and after it. */
+export const sharedRoutes = [];
+
+export const stackRoutes = [{ name: "Aircraft", component: AircraftScreen }];
