@@ -9,9 +9,18 @@ const SPEED_FADE_S = 12;
 const CLIMB_FADE_S = 60;
 const SETTLED_AFTER_S = 3 * TURN_FADE_S;
 const SHORTEST_BASELINE_S = 0.9;
-const LONGEST_BASELINE_S = 35;
-const TIGHTEST_TURN_DEG_S = 8;
-const HARDEST_ACCELERATION_KT_S = 4;
+const TIGHTEST_TURN_DEG_S = 7;
+const HARDEST_ACCELERATION_KT_S = 3;
+const STEEPEST_FT_MIN = 6000;
+// Slower changes of track than this are mostly an aircraft wandering about a straight line.
+const WANDER_DEG_S = 0.3;
+const LATE_TURN_SHARE = 0.3;
+const WILDEST_CHORD_DEG = 45;
+// Velocity is sent apart from position, and is about this much older.
+const TRACK_LAG_S = 1;
+// The rest of a change in ground speed is gusts and rounding.
+const LASTING_ACCELERATION_SHARE = 0.5;
+const CLIMB_MEMORY_S = 3;
 // Where two samples integrate a gentle curve best (Gauss–Legendre).
 const EARLY_SAMPLE = 0.2113;
 const LATE_SAMPLE = 0.7887;
@@ -19,34 +28,51 @@ const LATE_SAMPLE = 0.7887;
 const limit = (value, most) => (value > most ? most : value < -most ? -most : value);
 
 /** How many seconds' worth of a rate add up in `seconds`, while the rate dies away. */
-const fadedS = (seconds, fadeS) => fadeS * (1 - Math.exp(-seconds / fadeS));
+export const fadedS = (seconds, fadeS) => fadeS * (1 - Math.exp(-seconds / fadeS));
 
-/** The rates of change at `fix`, judged against the fix before it, which may be null. */
-export function estimateMotion(fix, earlier) {
+/**
+ * In an even turn the line between two fixes lies midway between their tracks. Where it lies nearer
+ * the earlier track, the turn came late and is still tightening; nearer the later, it is ending.
+ */
+function turnRate(fix, earlier, spanS) {
+  const turnedDeg = wrapSigned(fix.trackDeg - earlier.trackDeg);
+  const north = fix.lat - earlier.lat;
+  const east = wrapSigned(fix.lon - earlier.lon) * Math.cos(fix.lat * RADIANS);
+  const chordDeg = Math.atan2(east, north) / RADIANS;
+  const lateDeg = 2 * wrapSigned(fix.trackDeg - chordDeg) - turnedDeg;
+  const isChordUsable = (north !== 0 || east !== 0) && Math.abs(lateDeg) < WILDEST_CHORD_DEG;
+  const rate = (turnedDeg + (isChordUsable ? LATE_TURN_SHARE * lateDeg : 0)) / spanS;
+  const squared = rate * rate;
+  return limit((rate * squared) / (squared + WANDER_DEG_S * WANDER_DEG_S), TIGHTEST_TURN_DEG_S);
+}
+
+/** Altitude comes in steps of 25 or 100 ft, so over a short span the earlier rate counts for more. */
+function climbRate(fix, earlier, earlierFtMin, spanS) {
+  const measured = limit(((fix.pressureFt - earlier.pressureFt) / spanS) * 60, STEEPEST_FT_MIN);
+  return (measured * spanS + (earlierFtMin ?? 0) * CLIMB_MEMORY_S) / (spanS + CLIMB_MEMORY_S);
+}
+
+/** The rates of change at `fix`, judged against the fix before it and its motion, if any. */
+export function estimateMotion(fix, earlier = null, earlierMotion = null) {
   const motion = { turnDegS: 0, accelerationKtS: 0, climbFtMin: fix.climbFtMin };
   if (earlier === null || fix.isOnGround || earlier.isOnGround) return motion;
   const spanS = (fix.at - earlier.at) / SECOND_MS;
-  if (spanS < SHORTEST_BASELINE_S || spanS > LONGEST_BASELINE_S) return motion;
+  if (spanS < SHORTEST_BASELINE_S) return motion;
   if (fix.trackDeg !== null && earlier.trackDeg !== null) {
-    motion.turnDegS = limit(
-      wrapSigned(fix.trackDeg - earlier.trackDeg) / spanS,
-      TIGHTEST_TURN_DEG_S,
-    );
+    motion.turnDegS = turnRate(fix, earlier, spanS);
   }
   if (fix.speedKt !== null && earlier.speedKt !== null) {
-    motion.accelerationKtS = limit(
-      (fix.speedKt - earlier.speedKt) / spanS,
-      HARDEST_ACCELERATION_KT_S,
-    );
+    const rate = (fix.speedKt - earlier.speedKt) / spanS;
+    motion.accelerationKtS = limit(LASTING_ACCELERATION_SHARE * rate, HARDEST_ACCELERATION_KT_S);
   }
   if (fix.climbFtMin === null && fix.pressureFt !== null && earlier.pressureFt !== null) {
-    motion.climbFtMin = ((fix.pressureFt - earlier.pressureFt) / spanS) * 60;
+    motion.climbFtMin = climbRate(fix, earlier, earlierMotion.climbFtMin, spanS);
   }
   return motion;
 }
 
 const trackAfter = (fix, motion, seconds) =>
-  fix.trackDeg + motion.turnDegS * fadedS(seconds, TURN_FADE_S);
+  fix.trackDeg + motion.turnDegS * (TRACK_LAG_S + fadedS(seconds, TURN_FADE_S));
 
 const speedAfter = (fix, motion, seconds) =>
   Math.max(0, fix.speedKt + motion.accelerationKtS * fadedS(seconds, SPEED_FADE_S));

@@ -1,7 +1,7 @@
 // Whether an aircraft is on its way into view, and how it will pass.
 import { FOOT_M, NEXT_PASS_CONE_DEG, NEXT_PASS_HORIZON_S } from "../config.js";
 import { initialBearingDeg, RADIANS, wrapBearing, wrapSigned } from "./geometry.js";
-import { KNOT_KM_S } from "./motion.js";
+import { fadedS, KNOT_KM_S } from "./motion.js";
 import { elevationOf, slantOf, upKmAfter } from "./sightLine.js";
 import { isInView } from "./watchable.js";
 
@@ -9,7 +9,10 @@ const HALVINGS = 8;
 const SAMPLES = 8;
 // Climbs level off soon. Descents go on, because most of them end on a runway.
 const CLIMB_LASTS_S = 60;
-const DESCENT_LASTS_S = 300;
+// A low aircraft is usually about to land, and can start a descent like this at any moment.
+const USUAL_DESCENT_KM_S = 0.003;
+// An aircraft that turns faster than this only sweeps past the observer's direction.
+const STEADY_TURN_DEG_S = 0.5;
 
 /** A quick test that spares most of the sky the full forecast. */
 export function mayBeInbound({ fix, heightM, rangeKm }, site) {
@@ -19,8 +22,11 @@ export function mayBeInbound({ fix, heightM, rangeKm }, site) {
   return Math.abs(wrapSigned(fix.trackDeg - initialBearingDeg(fix, site))) <= NEXT_PASS_CONE_DEG;
 }
 
-/** The pass that `aircraft` will make, or null if it fails a condition or stays out of view. */
-export function forecastPass(track, aircraft, site, settings) {
+/**
+ * The pass that `aircraft` will make, or null if it fails a condition or stays out of view.
+ * With `mustBeSure` it must also fly steadily, and come into view with height to spare.
+ */
+export function forecastPass(track, aircraft, site, settings, mustBeSure) {
   if (aircraft.closestInS === null || aircraft.closingRateKmMin <= 0) return null;
   const offDeg = wrapSigned(aircraft.trackDeg - initialBearingDeg(aircraft, site));
   if (Math.abs(offDeg) > NEXT_PASS_CONE_DEG) return null;
@@ -31,17 +37,24 @@ export function forecastPass(track, aircraft, site, settings) {
 
   const nowUpKm = upKmAfter(track, site, aircraft.ageS);
   const climbKmS = ((aircraft.verticalRateFtMin ?? 0) * FOOT_M) / 60_000;
-  const lastsS = climbKmS > 0 ? CLIMB_LASTS_S : DESCENT_LASTS_S;
   const floorKm = Math.min(nowUpKm, (site.floorM - site.heightM) / 1000);
   const upKmIn = (seconds) =>
-    Math.max(floorKm, nowUpKm + climbKmS * lastsS * (1 - Math.exp(-seconds / lastsS)));
-  const isInViewIn = (seconds) => {
+    Math.max(
+      floorKm,
+      nowUpKm + climbKmS * (climbKmS > 0 ? fadedS(seconds, CLIMB_LASTS_S) : seconds),
+    );
+  const isInViewIn = (seconds, sinkKmS = 0) => {
     const groundKm = slantOf(abeamKm, (etaS - seconds) * speedKmS);
-    return isInView(groundKm, elevationOf(groundKm, upKmIn(seconds)), settings);
+    const upKm = upKmIn(seconds) - sinkKmS * seconds;
+    return isInView(groundKm, elevationOf(groundKm, upKm), settings);
   };
 
   const inViewS = firstMoment(isInViewIn, etaS);
   if (inViewS === null) return null;
+  const isSure = () =>
+    Math.abs(track.motion.turnDegS) <= STEADY_TURN_DEG_S &&
+    firstMoment((seconds) => isInViewIn(seconds, USUAL_DESCENT_KM_S), etaS) !== null;
+  if (mustBeSure && !isSure()) return null;
   const upKm = upKmIn(etaS);
   const sideDeg = aircraft.bearingDeg + offDeg + (offDeg > 0 ? -90 : 90);
   return {

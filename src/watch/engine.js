@@ -143,11 +143,11 @@ export function createEngine(parts) {
     !isDisposed && observer.home() !== null && (!background || sessions.active() !== null);
 
   async function pollIfDue(background) {
-    if (!mayPoll(background)) return poller.rest();
-    if (!pace.isDue(steady.now(), background)) return;
+    if (!mayPoll(background) || !pace.isDue(steady.now(), background)) return;
     const askedFrom = placeCount;
+    const isInSession = sessions.active() !== null;
     await poller.poll(
-      { home: observer.home(), radiusKm: settings.radiusKm, background },
+      { home: observer.home(), radiusKm: settings.radiusKm, background, isInSession },
       (answer) => (askedFrom === placeCount ? sky.absorb(answer) : null),
     );
     lookUps.checkRoutes(sky.onShow());
@@ -160,7 +160,7 @@ export function createEngine(parts) {
     await attempt(() => pollIfDue(background));
     await attempt(refresh);
     // Opening the reference takes seconds once. After that its answers are worth the short wait.
-    if (sessions.active() !== null && (isReferenceOpen || background)) await settled();
+    if (sessions.active() !== null && isReferenceOpen) await settled();
     await report();
   }
 
@@ -194,7 +194,9 @@ export function createEngine(parts) {
     const track = sky.trackOf(hex);
     if (track === null) return null;
     inspected = hex;
-    return now === pictureTime && track.shown !== null ? track.shown : sky.describe(track, now);
+    if (now !== pictureTime) return sky.describe(track, now);
+    // React reads this while it renders, and needs the same object until the next snapshot.
+    return (track.shown ??= sky.describe(track, now));
   }
 
   return {
@@ -231,7 +233,7 @@ export function createEngine(parts) {
       if (move === "newPlace") {
         placeCount++;
         sky.clear();
-        pace.startOver();
+        poller.startOver();
       } else sky.remeasure();
       refresh();
     },

@@ -20,12 +20,13 @@ export function createInbound() {
     judge(moved, describe, site, settings) {
       for (let index = 0; index < moved.length; index++) {
         const track = moved[index];
-        const agrees =
-          !track.isEcho &&
-          mayBeInbound(track, site) &&
-          forecastPass(track, describe(track), site, settings) !== null;
-        if (agrees && ++track.agreeingFixes >= AGREEING_FIXES) candidates.add(track);
-        if (!agrees && track.agreeingFixes > 0) dismiss(track);
+        const aircraft = !track.isEcho && mayBeInbound(track, site) ? describe(track) : null;
+        if (aircraft === null || forecastPass(track, aircraft, site, settings, false) === null) {
+          if (track.agreeingFixes > 0) dismiss(track);
+        } else if (++track.agreeingFixes >= AGREEING_FIXES && !candidates.has(track)) {
+          // It is harder to get onto the card than to stay there, so that the card does not flicker.
+          if (forecastPass(track, aircraft, site, settings, true) !== null) candidates.add(track);
+        }
       }
     },
 
@@ -36,7 +37,7 @@ export function createInbound() {
       for (const track of candidates) {
         const aircraft = describe(track);
         const isWaiting = isCurrent(aircraft.ageS) && !aircraft.watchable;
-        const pass = isWaiting ? forecastPass(track, aircraft, site, settings) : null;
+        const pass = isWaiting ? forecastPass(track, aircraft, site, settings, false) : null;
         if (pass === null) {
           dismiss(track);
           continue;

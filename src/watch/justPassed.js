@@ -5,6 +5,8 @@ const MOST_PASSES = 100;
 // An aircraft has passed once it is this much farther off than it was.
 const RECEDED_KM = 0.2;
 
+const isOf = (pass, track) => pass.aircraft.hex === track.fix.hex;
+
 export function createJustPassed() {
   let inView = new Set();
   let passes = [];
@@ -18,8 +20,6 @@ export function createJustPassed() {
     }
     track.hasPassed = true;
   }
-
-  const isOf = (pass, track) => pass.aircraft.hex === track.fix.hex;
 
   function follow(track, now) {
     const aircraft = track.shown;
@@ -55,14 +55,17 @@ export function createJustPassed() {
     tracks: () => passes.map(({ track }) => track),
 
     /** Follows the tracks inside the radius, and gives the list: the same array until it changes. */
-    update(tracksInRadius, now, clockShiftMs) {
+    update(tracksInRadius, { now, clockShiftMs, isSilent }) {
       const stillInView = new Set();
       for (const track of tracksInRadius) {
         if (!track.shown.watchable) continue;
         follow(track, now);
         stillInView.add(track);
       }
-      for (const track of inView) if (!stillInView.has(track) && !track.isEcho) record(track);
+      // An aircraft that is lost with the whole feed has not passed.
+      for (const track of isSilent ? [] : inView) {
+        if (!stillInView.has(track) && !track.isEcho) record(track);
+      }
       inView = stillInView;
       passes = passes.filter(({ passedAt }) => now - passedAt < JUST_PASSED_MS);
       const entries = passes.map((pass) => entryOf(pass, clockShiftMs));

@@ -100,7 +100,7 @@ export function createLiveSky({ steady, observer, getSettings }) {
         aircraft,
         tracked: follow(aircraft, now, describe, isSilent),
         nextPass: next?.pass ?? null,
-        justPassed: justPassed.update(inRadius, now, steady.shiftMs()),
+        justPassed: justPassed.update(inRadius, { now, clockShiftMs: steady.shiftMs(), isSilent }),
       };
     },
 

@@ -36,7 +36,7 @@ export function createObserver({ steady, reference }) {
 
     /** Says what kind of move it was: "jitter", "step" or "newPlace". */
     moveTo(next) {
-      if (next === null) {
+      if (!Number.isFinite(next?.lat) || !Number.isFinite(next.lon)) {
         position = anchor = home = site = null;
         return "newPlace";
       }

@@ -1,4 +1,5 @@
 // Asks the source and keeps the diagnostics. It is only ever handed the rounded position.
+import { OFFLINE_AFTER_MS } from "../config.js";
 import { readRecords } from "../feed/records.js";
 import { queryRadiusNm } from "../sky/rounding.js";
 import { createAnswerDating } from "./clocks.js";
@@ -8,8 +9,8 @@ const REPEATING = "The feed is repeating an old answer.";
 const wordsOf = (error) => error?.message || String(error);
 
 export function createPoller({ steady, source, pace }) {
-  const dateAnswer = createAnswerDating();
-  let lastAskedAt = null;
+  let dateAnswer = createAnswerDating();
+  let lastAsk = null;
   let diagnostics = {
     lastFetchAt: null,
     latencyMs: null,
@@ -26,6 +27,14 @@ export function createPoller({ steady, source, pace }) {
 
   function note(changes) {
     diagnostics = { ...diagnostics, ...changes };
+  }
+
+  /** Outside a session the app stops polling when it is put away, and that is no fault. */
+  function noteGap(askedAt, isInSession) {
+    const gapMs = askedAt - (lastAsk?.askedAt ?? askedAt);
+    const isPause = gapMs > OFFLINE_AFTER_MS && !(isInSession && lastAsk.isInSession);
+    if (!isPause && gapMs > diagnostics.longestGapMs) note({ longestGapMs: gapMs });
+    lastAsk = { askedAt, isInSession };
   }
 
   async function ask(request, askedAt) {
@@ -58,13 +67,12 @@ export function createPoller({ steady, source, pace }) {
     noteProblem: (error) => note({ lastProblem: wordsOf(error) }),
 
     /** `absorb(answer)` gives the count of new fixes, or null if the answer is no longer wanted. */
-    async poll({ home, radiusKm, background }, absorb) {
+    async poll({ home, radiusKm, background, isInSession }, absorb) {
       const askedAt = steady.now();
       const isWide = !background && pace.isWideDue(askedAt);
       const request = { lat: home.lat, lon: home.lon, radiusNm: queryRadiusNm(radiusKm, isWide) };
-      const gapMs = askedAt - (lastAskedAt ?? askedAt);
-      note({ lastRequest: request, longestGapMs: Math.max(diagnostics.longestGapMs, gapMs) });
-      lastAskedAt = askedAt;
+      note({ lastRequest: request });
+      noteGap(askedAt, isInSession);
       pace.asked(askedAt);
 
       const answer = await ask(request, askedAt);
@@ -79,9 +87,9 @@ export function createPoller({ steady, source, pace }) {
       note({ paceMs: pace.intervalMs(steady.now(), background) });
     },
 
-    /** A pause that the app chose, outside a session, is no gap between polls. */
-    rest() {
-      lastAskedAt = null;
+    startOver() {
+      dateAnswer = createAnswerDating();
+      pace.startOver();
     },
   };
 }

@@ -10,6 +10,8 @@ const NEARBY_KM = 100;
 const TRAIL_POINTS = 60;
 // The network's delay varies, so one fix heard twice gets two slightly different dates.
 const SAME_FIX_MS = 2 * SECOND_MS;
+// Between two fixes farther apart than this, the aircraft may have flown anywhere.
+const LONGEST_BASELINE_S = 35;
 const LONGEST_WAIT_S = 10;
 const ECHO_MEMORY_MS = 30 * SECOND_MS;
 const ECHO_SEARCH_KM = 5;
@@ -17,7 +19,7 @@ const ECHO_SEARCH_KM = 5;
 const newTrack = (fix) => ({
   fix,
   earlier: null,
-  motion: estimateMotion(fix, null),
+  motion: estimateMotion(fix),
   heightM: null,
   rangeKm: 0,
   trail: [],
@@ -74,8 +76,8 @@ function advance(track, fix) {
     fix.ageS = held.ageS;
     return false;
   }
-  track.earlier = held;
-  track.motion = estimateMotion(fix, held);
+  track.earlier = fix.at - held.at <= LONGEST_BASELINE_S * SECOND_MS ? held : null;
+  track.motion = estimateMotion(fix, track.earlier, track.motion);
   track.shownAheadS = isSamePlace ? 0 : leadS(track.shown, fix);
   if (!isSamePlace && track.trail.push({ lat: held.lat, lon: held.lon }) > TRAIL_POINTS) {
     track.trail.shift();
