@@ -1,5 +1,5 @@
 // The rows of the types, type names, airlines and address blocks tables.
-import { nameKey, searchTerms } from "../../src/reference/text.js";
+import { foldText, nameKey, searchTerms } from "../../src/reference/text.js";
 import { groupBy, readOwnTable } from "./sources.js";
 
 const UNASSIGNED_COUNTRY = "ZZ";
@@ -23,6 +23,15 @@ function longTailType(code, models) {
   const [[model]] = [...makers.values()].sort((one, other) => other.length - one.length);
   const wakeClass = model.WakeTurbulenceCode[0] ?? null;
   return { code, name: fullName(model), wakeClass, shape: shapeOf(model, wakeClass) };
+}
+
+/** "Cessna 172" and "A380" each name one type. "Boeing 737" names many, so it names none. */
+function shortNames({ maker, model }, types) {
+  const isUnique = (start) =>
+    types.filter(({ name }) => `${foldText(name)} `.startsWith(`${foldText(start)} `)).length === 1;
+  return [model.split(" ")[0], model.split(/[ -]/)[0]]
+    .filter((start) => /\d/.test(start) && isUnique(`${maker} ${start}`))
+    .flatMap((start) => [`${maker} ${start}`, start]);
 }
 
 export function typeTables(standing) {
@@ -53,10 +62,7 @@ export function typeTables(standing) {
   const names = [
     ...types.map(({ code }) => [code, code]),
     ...own.flatMap(({ code, name, model }) => [name, model].map((text) => [text, code])),
-    // People leave out the popular name: "Cessna 172" for "Cessna 172 Skyhawk".
-    ...own
-      .map(({ code, maker, model }) => [`${maker} ${model.split(" ")[0]}`, code])
-      .filter(([text]) => /\d/.test(text)),
+    ...own.flatMap((type) => shortNames(type, own).map((text) => [text, type.code])),
     ...types.flatMap(({ code }) => (models.get(code) ?? []).map((row) => [fullName(row), code])),
   ];
   return {
@@ -68,7 +74,10 @@ export function typeTables(standing) {
       shape: type.shape,
       terms: searchTerms(type.code, type.name, type.model && nameKey(type.model)),
     })),
-    type_names: names.map(([text, code]) => ({ key: nameKey(text), code })),
+    // A bare number such as "70" names nothing.
+    type_names: names
+      .filter(([text]) => !/^\d*$/.test(text))
+      .map(([text, code]) => ({ key: nameKey(text), code })),
   };
 }
 
@@ -78,7 +87,11 @@ export function airlineRows(standing) {
   const routeCount = ({ code }) => routes.get(code)?.length ?? 0;
   const longTail = standing.airlines
     .filter(({ ICAO, Name }) => /^[A-Z]{3}$/.test(ICAO) && Name)
-    .map(({ ICAO, IATA, Name }) => ({ code: ICAO, iata: IATA, name: Name }))
+    .map(({ ICAO, IATA, Name }) => ({
+      code: ICAO,
+      iata: IATA,
+      name: Name.replaceAll("&amp;", "&"),
+    }))
     .sort((one, other) => routeCount(other) - routeCount(one));
 
   // Our own table comes first, in its own order, and wins where both have a code.

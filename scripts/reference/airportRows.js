@@ -14,6 +14,14 @@ import { AIRPORT_PACKAGE_FILE } from "./stamp.js";
 const SAME_AIRPORT_KM = 30;
 // A few runway ends are recorded with a wrong sign or a lost digit.
 const RUNWAY_REACH_KM = 10;
+// The countries whose people name a town with its state's code.
+const STATE_CODE = /^(?:US|CA|AU|BR)-([A-Z]{2,3})$/;
+const OTHER_COUNTRY_NAMES = {
+  AE: "UAE",
+  GB: "UK Britain England Scotland Wales",
+  NL: "Holland",
+  US: "US USA America",
+};
 
 const units = (degrees) => Math.round(degrees * UNITS_PER_DEGREE);
 
@@ -21,7 +29,7 @@ function readPackage() {
   const source = new Database(AIRPORT_PACKAGE_FILE, { readonly: true });
   const all = (sql) => source.prepare(sql).all();
   const airports = all(`
-    SELECT id AS sourceId, icao, iata, name, city, country_code AS country,
+    SELECT id AS sourceId, icao, iata, name, city, state, country_code AS country,
       latitude AS lat, longitude AS lon, elevation_ft AS elevationFt,
       replace(type, '_airport', '') AS size, coalesce(runwayFt, 0) AS runwayFt
     FROM airports
@@ -91,6 +99,7 @@ function airportRow(airport, id, own) {
     iata: airport.iata,
     name: airport.name,
     city,
+    region: STATE_CODE.exec(airport.state ?? "")?.[1] ?? null,
     country: airport.country,
     lat: units(airport.lat),
     lon: units(airport.lon),
@@ -147,6 +156,13 @@ export function airportTables(standing) {
       callsign,
       stops: stops.map((stop) => ids.get(stop).toString(STOP_RADIX)).join(" "),
     })),
-    countries,
+    countries: [
+      ...countries,
+      ...standing.countries.map(({ ISO, Name }) => ({ code: ISO, name: Name })),
+    ].map(({ code, name }) => ({
+      code,
+      name,
+      country_terms: searchTerms(name, OTHER_COUNTRY_NAMES[code]),
+    })),
   };
 }

@@ -15,6 +15,7 @@ CREATE TABLE airports (
   iata TEXT,
   name TEXT NOT NULL,
   city TEXT,
+  region TEXT,
   country TEXT,
   lat INTEGER NOT NULL,
   lon INTEGER NOT NULL,
@@ -36,7 +37,11 @@ CREATE TABLE runways (
 
 CREATE TABLE geoid (lat INTEGER PRIMARY KEY, heights BLOB NOT NULL);
 
-CREATE TABLE countries (code TEXT PRIMARY KEY ON CONFLICT IGNORE, name TEXT NOT NULL) WITHOUT ROWID;
+CREATE TABLE countries (
+  code TEXT PRIMARY KEY ON CONFLICT IGNORE,
+  name TEXT NOT NULL,
+  country_terms TEXT NOT NULL
+) WITHOUT ROWID;
 
 CREATE TABLE address_blocks (start INTEGER PRIMARY KEY, country TEXT, is_military INTEGER NOT NULL);
 

@@ -44,10 +44,6 @@ export function writeDatabase(file, standing, { recipe, archive }) {
       },
     ],
     ...places,
-    countries: [
-      ...places.countries,
-      ...standing.countries.map(({ ISO, Name }) => ({ code: ISO, name: Name })),
-    ],
     ...typeTables(standing),
     airlines: airlineRows(standing),
     address_blocks: addressBlockRows(standing),

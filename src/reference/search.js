@@ -15,14 +15,19 @@ const SLIP_THRESHOLD = 0.34;
 /** Nearly every airport's name has one of these, so they are neither stored nor searched. */
 export const COMMON_AIRPORT_WORDS = /\b(airport|airfield|airstrip|international|intl)\b/g;
 
-// `order` puts the best-known rows first.
-const AIRPORTS = { select: SELECT_AIRPORTS, scope: "size IS NOT NULL", order: "id" };
-const AIRLINES = { select: "SELECT * FROM airlines", scope: "1", order: "prominence" };
-const TYPES = { select: "SELECT * FROM types", scope: "1", order: "frequency_rank" };
+// `order` puts the best-known rows first. Words after a query's first may also match `laterTerms`.
+const AIRPORTS = {
+  select: SELECT_AIRPORTS,
+  scope: "size IS NOT NULL",
+  order: "id",
+  laterTerms: "terms || ' ' || lower(coalesce(region, '')) || country_terms",
+};
+const AIRLINES = { select: "SELECT * FROM airlines", order: "prominence" };
+const TYPES = { select: "SELECT * FROM types", order: "frequency_rank" };
 
 const queryOf = (text) => foldText(text.slice(0, QUERY_LIMIT_CHARACTERS));
 
-const shortList = (database, { select, scope, order }, condition, parameters) =>
+const shortList = (database, { select, scope = "1", order }, condition, parameters) =>
   database.getAllAsync(
     `${select} WHERE ${scope} AND (${condition}) ORDER BY ${order} LIMIT ${SHORT_LIST_LIMIT}`,
     parameters,
@@ -31,7 +36,9 @@ const shortList = (database, { select, scope, order }, condition, parameters) =>
 /** Rows in which each word of the query starts a word. */
 function byWords(database, table, query) {
   const starts = query.split(" ").map((word) => ` ${word}`);
-  return shortList(database, table, starts.map(() => "instr(terms, ?)").join(" AND "), starts);
+  const { laterTerms = "terms" } = table;
+  const tests = starts.map((_, place) => `instr(${place === 0 ? "terms" : laterTerms}, ?)`);
+  return shortList(database, table, tests.join(" AND "), starts);
 }
 
 /** Rows that share the most runs of three letters with the query, ranked by fuse.js. */
@@ -63,6 +70,18 @@ function firstResults(rows, keyOf) {
   return [...new Map(rows.map((row) => [keyOf(row), row])).values()].slice(0, RESULT_LIMIT);
 }
 
+const isInCity = (city) => (row) => foldText(row.city ?? "") === city;
+
+/** "Portland Maine" names a state, which the tables do not spell out, so Portland is the answer. */
+async function airportsByName(database, query) {
+  const rows = await byWords(database, AIRPORTS, query);
+  if (rows.length > 0) return rows;
+  const city = query.split(" ").slice(0, -1).join(" ");
+  const inCity = city ? (await byWords(database, AIRPORTS, city)).filter(isInCity(city)) : [];
+  return inCity.length > 0 ? inCity : byLikeness(database, AIRPORTS, query);
+}
+
+/** Each result also has `region`, a state's code or null, to tell one Springfield from another. */
 export async function findAirports(database, text) {
   const query = foldText(queryOf(text).replace(COMMON_AIRPORT_WORDS, ""));
   if (query.length < 2) return [];
@@ -70,26 +89,31 @@ export async function findAirports(database, text) {
   const coded = /^\w{3,4}$/.test(code)
     ? await shortList(database, AIRPORTS, "iata = ? OR icao = ?", [code, code])
     : [];
-  const named = await (coded.length > 0 ? byWords : byName)(database, AIRPORTS, query);
+  const named = await (coded.length > 0
+    ? byWords(database, AIRPORTS, query)
+    : airportsByName(database, query));
 
   const isServed = (row) => AIRPORT_SIZES[row.size] !== "small";
   const words = query.split(" ");
   const wholeWords = named.filter((row) =>
     words.every((word) => `${row.terms} `.includes(` ${word} `)),
   );
-  const inCity = wholeWords.filter((row) => foldText(row.city ?? "") === query);
+  const inCity = named.filter(isInCity(query));
   // "Lima" is Peru's capital, and "LIMA" is the code of an airfield in Turin.
   const isTypedAsCode = text === text.toUpperCase();
   const rows = [
     ...(isTypedAsCode ? coded : []),
-    ...inCity.filter((row) => row.id === wholeWords[0].id && isServed(row)),
+    ...inCity.filter(isServed),
     ...coded.filter(isServed),
     ...wholeWords.filter(isServed),
     ...coded,
     ...inCity,
     ...named,
   ];
-  return firstResults(rows, (row) => row.id).map(toAirport);
+  return firstResults(rows, (row) => row.id).map((row) => ({
+    ...toAirport(row),
+    region: row.region,
+  }));
 }
 
 export async function findAirlines(database, text) {
@@ -97,11 +121,14 @@ export async function findAirlines(database, text) {
   if (!query) return [];
   const code = query.toUpperCase();
   const coded = await shortList(database, AIRLINES, "code = ? OR iata = ?", [code, code]);
-  const named = await (coded.length > 0 ? byWords : byName)(database, AIRLINES, query);
-  // "SAS" and "Air" are names before they are some small operator's code.
+  // People put spaces in "Ryan Air" and "Jet Blue".
+  const joined = query.includes(" ") ? await byWords(database, AIRLINES, nameKey(query)) : [];
+  const exact = [...coded, ...joined];
+  const named = await (exact.length > 0 ? byWords : byName)(database, AIRLINES, query);
+  // "Jet" is the start of JetBlue before it is some small operator's code.
   const isWellKnown = (row) => row.is_well_known === 1;
-  const rows = [...coded.filter(isWellKnown), ...named.filter(isWellKnown).slice(0, 3)];
-  return firstResults([...rows, ...coded, ...named], (row) => row.code).map(toAirline);
+  const rows = [...exact.filter(isWellKnown), ...named.filter(isWellKnown).slice(0, 3)];
+  return firstResults([...rows, ...exact, ...named], (row) => row.code).map(toAirline);
 }
 
 export async function findTypes(database, text) {

@@ -30,11 +30,19 @@ export async function readAirlines(database, codes) {
   return new Map(rows.map((row) => [row.code, toAirline(row)]));
 }
 
+/** A name as written, then by its series (737-8AS is a 737-800), then by its family (A320-214). */
+const typeKeysOf = (name) =>
+  [
+    name,
+    name.replace(/(\d{3}-\d)\w\w/, (_, series) => `${series}00`),
+    name.replace(/-\d{3}\s*$/, ""),
+  ].map(nameKey);
+
 export async function readTypeCodes(database, names) {
   const sql = "SELECT * FROM type_names WHERE key IN (?)";
-  const rows = await selectByKeys(database, sql, names.map(nameKey));
+  const rows = await selectByKeys(database, sql, [...new Set(names.flatMap(typeKeysOf))]);
   const codes = new Map(rows.map(({ key, code }) => [key, code]));
-  return mapFound(names, (name) => codes.get(nameKey(name)));
+  return mapFound(names, (name) => codes.get(typeKeysOf(name).find((key) => codes.has(key))));
 }
 
 /** Routes are filed without the number's leading zeros: EZY0001 is EZY1, and EZY00AB is EZY0AB. */
