@@ -1,5 +1,5 @@
 // Reads dates and times as people and spreadsheets write them, and never guesses day from month.
-import { DAY_MS, EARLIEST_YEAR, LATEST_YEAR } from "./moments.js";
+import { DAY_MS, isDay } from "./moments.js";
 
 const MONTHS = [
   "january",
@@ -28,11 +28,8 @@ const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 const padded = (number) => String(number).padStart(2, "0");
 
 function calendarDay(year, month, day) {
-  const date = new Date(Date.UTC(year, month - 1, day));
-  const exists = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
-  return exists && year >= EARLIEST_YEAR && year <= LATEST_YEAR
-    ? `${year}-${padded(month)}-${padded(day)}`
-    : null;
+  const text = `${year}-${padded(month)}-${padded(day)}`;
+  return isDay(text) ? text : null;
 }
 
 function fullYear(digits, thisYear) {

@@ -5,6 +5,7 @@ import { createLife } from "./life.js";
 import { prepareDatabase, recreateTables } from "./migrate.js";
 import { createNudges, createSessions } from "./sessions.js";
 import { createSpots } from "./spots.js";
+import { createTransfer } from "./transfer.js";
 import { createWorkQueue } from "./workQueue.js";
 
 /** Every method is async, and fails with a LogbookError. */
@@ -19,6 +20,7 @@ export async function openLogbook({ database, clock }) {
     nudges: createNudges(queue),
     life: createLife(queue),
     airlines: createFollowedAirlines(queue),
+    transfer: createTransfer(queue, clock),
 
     /** After each commit, `listener` gets some of "spots", "detections", "sessions", "airlines". */
     subscribe: queue.subscribe,

@@ -51,3 +51,10 @@ export function sortKeyOf({ spottedAt, day }) {
   const withinDay = spottedAt === null ? 0 : spottedAt - Date.parse(day) + DAY_MS;
   return sortKeysOf(day).first + withinDay;
 }
+
+export function isDay(text) {
+  const midnight = Date.parse(text);
+  const year = Number(text.slice(0, 4));
+  const isInRange = year >= EARLIEST_YEAR && year <= LATEST_YEAR;
+  return isInRange && !Number.isNaN(midnight) && wallClock(midnight, 0).slice(0, 10) === text;
+}

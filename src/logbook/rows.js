@@ -1,10 +1,8 @@
 // Turns spots and detections into table rows and back, and inserts many rows in one statement.
 import uuid from "react-native-uuid";
 import { airlineCodeOf, registrationKey } from "../sky/identifiers.js";
+import { inBatches } from "./batches.js";
 import { momentAt, sortKeyOf, timeOfDay } from "./moments.js";
-
-// With a spot's 19 columns this stays well inside SQLite's 32,766 parameters.
-export const ROWS_PER_STATEMENT = 500;
 
 export const newId = () => uuid.v4();
 
@@ -71,8 +69,8 @@ export const toDetection = ({ sortKey, serial, ...row }) => ({
 /** Inserts rows that share their columns, and returns what a RETURNING in `ending` asks for. */
 export async function insertRows(database, table, rows, ending = "") {
   const returned = [];
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
+  // A batch of spots stays well inside SQLite's 32,766 parameters.
+  await inBatches(rows, async (batch) => {
     const columns = Object.keys(batch[0]);
     const placeholders = `(${columns.map(() => "?").join()})`;
     const sql = `INSERT INTO ${table} (${columns.join()})
@@ -80,6 +78,6 @@ export async function insertRows(database, table, rows, ending = "") {
     const values = batch.flatMap((row) => columns.map((column) => row[column]));
     if (ending.includes("RETURNING")) returned.push(...(await database.getAllAsync(sql, values)));
     else await database.runAsync(sql, values);
-  }
+  });
   return returned;
 }

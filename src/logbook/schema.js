@@ -97,7 +97,7 @@ CREATE TABLE nudges (
   PRIMARY KEY (sessionId, hex, reason)
 ) WITHOUT ROWID;
 
-CREATE TABLE followedAirlines (icao TEXT PRIMARY KEY, name TEXT NOT NULL) WITHOUT ROWID;
+CREATE TABLE followedAirlines (icao TEXT PRIMARY KEY, name TEXT NOT NULL);
 CREATE TABLE taps (id TEXT PRIMARY KEY) WITHOUT ROWID;
 `;
 

@@ -5,16 +5,16 @@ import { isAmbiguous, readDate, readTime } from "./dateText.js";
 import { LogbookError } from "./logbookError.js";
 import { momentAt, momentOn } from "./moments.js";
 
-// Military serials hold more than letters and digits: 54+01, T.23-01.
-const REGISTRATION = /^(?=.{2,12}$)[A-Z0-9]+([-+./ ][A-Z0-9]+)*$/;
-const TYPE_CODE = /^[A-Z0-9]{2,4}$/;
+// Military serials hold more than letters and digits: 54+01, T.23-01. Seven letters running are a word.
+const REGISTRATION = /^(?=.{2,12}$)(?!.*[A-Z]{7})[A-Z0-9]+([-+./ ][A-Z0-9]+)*$/;
+export const TYPE_CODE = /^[A-Z0-9]{2,4}$/;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]/gu;
 
 /** Counts as a person does, so that an emoji is one character and not two. */
 export const noteLength = (note) => Array.from(note).length;
 
-const tidyCode = (text) =>
+export const tidyCode = (text) =>
   text.replace(DASHES, "-").replace(/\s+/g, " ").replace(/ ?- ?/g, "-").trim().toUpperCase();
 
 const tidyNote = (text) => text.replace(/\r\n?/g, "\n").replace(CONTROL_CHARACTERS, "").trim();

@@ -1,0 +1,133 @@
+// Reads spots from a spotter's CSV. It writes nothing: the result is shown before it is imported.
+import { IMPORT_LIMIT_BYTES } from "../config.js";
+import { inBatches, stepProgress } from "./batches.js";
+import { withoutFormulaGuard } from "./csvExport.js";
+import { readTable } from "./csvTable.js";
+import { isAmbiguous, readDate, readTime } from "./dateText.js";
+import { momentOn } from "./moments.js";
+import { checkField, NAMELESS_SPOT } from "./spotRules.js";
+import { readTextFile, refusedFile } from "./textFile.js";
+import { resolveTypes } from "./typeText.js";
+
+export const DATE_ORDERS = ["dayFirst", "monthFirst"];
+
+const NOT_KNOWN = /^([-–—?.]*|#?n\/a|na|null|none|nil|unknown|unk|tbc)$/i;
+const SUM_ROW = /^(sub|grand )?(totals?|sum|count)\b/i;
+const QUOTED_CHARACTERS = 40;
+const IN_QUOTES = /^"([^"]*)"$/;
+
+// Details that a spot can do without. One that cannot be read is left out, and the spot is kept.
+const DETAILS = {
+  hex: (text) => (/^~?[0-9a-f]{6}$/i.test(text) ? text.toLowerCase() : null),
+  callsign: (text) => (/^[\w@ .-]{1,12}$/.test(text) ? text.toUpperCase() : null),
+  altitude: (text) => (/^-?\d{1,3}[ ,.]?\d{0,3}$/.test(text) ? wholeFeetOf(text) : null),
+  route: (text) => (text.length <= QUOTED_CHARACTERS ? text : null),
+};
+
+const wholeFeetOf = (text) =>
+  Math.round(Number(text.replace(/[ ,.](?=\d{3})/, "").replace(",", ".")));
+
+const quoted = (text) =>
+  `“${text.length > QUOTED_CHARACTERS ? `${text.slice(0, QUOTED_CHARACTERS)}…` : text}”`;
+
+function tidyCells({ note = "", ...others }) {
+  const tidy = (cell) => {
+    // A quoted cell keeps its quotes when a space stands between it and the separator.
+    const text = withoutFormulaGuard(cell.trim().replace(IN_QUOTES, "$1").trim());
+    return NOT_KNOWN.test(text) ? "" : text;
+  };
+  const cells = Object.fromEntries(
+    Object.entries(others).map(([name, cell]) => [name, tidy(cell)]),
+  );
+  const noteText = /^\s/.test(note) ? note.trim().replace(IN_QUOTES, "$1") : note;
+  return { ...cells, note: withoutFormulaGuard(noteText) };
+}
+
+/** The order that the file's own dates prove, if they prove just one. */
+function provenDateOrder(dates) {
+  const possible = DATE_ORDERS.filter((order) => dates.every((date) => !date || date[order]));
+  return possible.length === 1 ? possible[0] : null;
+}
+
+/** `{ spot, omissions }`, or `{ reason }` for a row that makes no spot. */
+function readRecord({ cells, date, problem }, dateOrder, typeCodes) {
+  if (problem) return { reason: problem };
+  const registration = checkField("registration", cells.registration);
+  if (registration.error) return { reason: `${quoted(cells.registration)}: ${registration.error}` };
+  const note = checkField("note", cells.note);
+  if (note.error) return { reason: note.error };
+  if (cells.date && !date) return { reason: `${quoted(cells.date)} is not a full, real date.` };
+
+  const omissions = [];
+  const optional = (name, label, read) => {
+    const value = cells[name] ? (read(cells[name]) ?? null) : null;
+    if (cells[name] && value === null) omissions.push(`${quoted(cells[name])} is not ${label}.`);
+    return value;
+  };
+  const typeCode = optional("typeCode", "one known type", (text) => typeCodes.get(text));
+  const hex = optional("hex", "a hex address", DETAILS.hex);
+  if (!registration.value && !typeCode && !hex) {
+    return { reason: [...omissions, NAMELESS_SPOT].join(" ") };
+  }
+  const time = optional("time", "a time on a date", (text) => date && readTime(text)) ?? date;
+  const day = date && (date[dateOrder] ?? date.dayFirst ?? date.monthFirst);
+  const spot = {
+    registration: registration.value,
+    typeCode,
+    hex,
+    callsign: optional("callsign", "a callsign", DETAILS.callsign),
+    altFt: optional("altitude", "a height in feet", DETAILS.altitude),
+    route: optional("route", "a route", DETAILS.route),
+    note: note.value,
+    ...momentOn(day, time?.time, time?.utcOffsetMin),
+  };
+  return { spot, omissions };
+}
+
+async function readRecords(records, now, onProgress) {
+  const thisYear = new Date(now).getFullYear();
+  const read = [];
+  const readOne = ({ row, fields, problem }) => {
+    const cells = tidyCells(fields);
+    const isSum = SUM_ROW.test(cells.registration || cells.date || cells.typeCode || "");
+    const date = cells.date ? readDate(cells.date, thisYear) : null;
+    if (!isSum) read.push({ row, cells, problem, date });
+  };
+  await inBatches(records, (batch) => batch.forEach(readOne), onProgress);
+  return read;
+}
+
+/**
+ * Reads `file`, a `{ size, readBytes() }`. Resolves to `{ spots, rejected, omissions,
+ * ignoredColumns }`, the middle two as `[{ row, reason }]`. Where day and month cannot be told
+ * apart it resolves to `{ question: { row, text, dayFirst, monthFirst } }`: ask, and read again
+ * with one of DATE_ORDERS as `dateOrder`.
+ */
+export async function readSpotFile(file, { reference, now, dateOrder, onProgress }) {
+  const text = await readTextFile(file, IMPORT_LIMIT_BYTES);
+  if (/^\s*(\{|\[\s*\{)/.test(text)) {
+    throw refusedFile("This file is not a table. If it is a backup, choose “Restore a backup”.");
+  }
+  const table = readTable(text);
+  const records = await readRecords(table.records, now, stepProgress(onProgress, 0, 2));
+  if (records.length === 0) throw refusedFile("This file holds no spots.");
+
+  const order = dateOrder ?? provenDateOrder(records.map(({ date }) => date));
+  const doubtful = !order && records.find(({ date }) => date && isAmbiguous(date));
+  if (doubtful) {
+    const { dayFirst, monthFirst } = doubtful.date;
+    return { question: { row: doubtful.row, text: doubtful.cells.date, dayFirst, monthFirst } };
+  }
+
+  const typeTexts = new Set(records.map(({ cells }) => cells.typeCode).filter(Boolean));
+  const typeCodes = await resolveTypes([...typeTexts], reference);
+  const result = { spots: [], rejected: [], omissions: [], ignoredColumns: table.ignoredColumns };
+  const sortOut = ({ row, ...record }) => {
+    const { spot, omissions, reason } = readRecord(record, order, typeCodes);
+    if (!spot) return void result.rejected.push({ row, reason });
+    result.spots.push(spot);
+    if (omissions.length > 0) result.omissions.push({ row, reason: omissions.join(" ") });
+  };
+  await inBatches(records, (batch) => batch.forEach(sortOut), stepProgress(onProgress, 1, 2));
+  return result;
+}

@@ -1,0 +1,120 @@
+// Finds the table in a CSV file: its separator, its header under any title, and its rows.
+import Papa from "papaparse";
+import { formatCount } from "../format.js";
+import { assignColumns, headerScore, isCivilRegistration } from "./csvColumns.js";
+import { refusedFile } from "./textFile.js";
+
+export const IMPORT_LIMIT_ROWS = 200_000;
+
+const SEPARATORS = [",", ";", "\t", "|"];
+const HEADER_SEARCH_ROWS = 40;
+const HEADER_SEARCH_CHARACTERS = 64 * 1024;
+const LIMIT_COLUMNS = 500;
+// Reading by chunks keeps a file of nothing but line breaks from becoming one vast array.
+const PARSE_CHUNK_CHARACTERS = 1024 * 1024;
+
+const isFilled = (cell) => cell.trim() !== "";
+
+function findHeader(text) {
+  const opening = text.slice(0, HEADER_SEARCH_CHARACTERS);
+  let best = { score: 0 };
+  for (const delimiter of SEPARATORS) {
+    const { data } = Papa.parse(opening, { delimiter, newline: "\n", preview: HEADER_SEARCH_ROWS });
+    data.forEach((headings, index) => {
+      const score = headerScore(headings);
+      if (score > best.score) best = { score, delimiter, headings, row: index + 1 };
+    });
+  }
+  return best.score > 0 ? best : null;
+}
+
+/** The rows that hold anything, each numbered as a spreadsheet numbers it. */
+function parseRows(text, delimiter) {
+  const rows = [];
+  let row = 0;
+  Papa.parse(text, {
+    delimiter,
+    newline: "\n",
+    chunkSize: PARSE_CHUNK_CHARACTERS,
+    step({ data: cells, errors }) {
+      row += 1;
+      // A stray quote swallows the rows after it, so going on would lose them unseen.
+      if (errors.length > 0) {
+        throw refusedFile(
+          `Row ${row} has a quotation mark (") that is not closed where its cell ends. Remove or double it, and try again.`,
+        );
+      }
+      if (cells.length > LIMIT_COLUMNS) {
+        throw refusedFile(`Row ${row} has more than ${LIMIT_COLUMNS} columns.`);
+      }
+      if (cells.some(isFilled)) rows.push({ row, cells });
+      if (rows.length > IMPORT_LIMIT_ROWS) {
+        throw refusedFile(
+          `This file has more than ${formatCount(IMPORT_LIMIT_ROWS)} rows. Split it, and import each part.`,
+        );
+      }
+    },
+  });
+  return rows;
+}
+
+function readHeadedTable(text, { delimiter, headings, row: headerRow }) {
+  const headerText = headings.filter(isFilled).join();
+  const body = parseRows(text, delimiter).filter(
+    // Logs that were pasted together repeat their header.
+    ({ row, cells }) => row > headerRow && cells.filter(isFilled).join() !== headerText,
+  );
+  const sample = body.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => cells);
+  const columns = assignColumns(headings, sample);
+  const taken = Object.entries(columns);
+  const lastColumn = headings.findLastIndex(isFilled);
+
+  const records = body.map(({ row, cells }) => {
+    const fields = Object.fromEntries(taken.map(([field, column]) => [field, cells[column] ?? ""]));
+    const lastCell = cells.findLastIndex(isFilled);
+    if (lastCell < headings.length) return { row, fields };
+    // A note typed last without quotes is cut at each separator in it.
+    if (columns.note === lastColumn) {
+      const note = cells.slice(lastColumn, lastCell + 1).join(delimiter);
+      return { row, fields: { ...fields, note } };
+    }
+    return { row, fields, problem: "It has more cells than the header has columns." };
+  });
+  const ignoredColumns = headings
+    .map((heading, column) => ({ column, name: heading.trim() || `column ${column + 1}` }))
+    .filter(({ column }) => !taken.some(([, used]) => used === column))
+    .filter(({ column }) => body.some(({ cells }) => isFilled(cells[column] ?? "")))
+    .map(({ name }) => name);
+  return { records, ignoredColumns };
+}
+
+const isPhrase = (text) => /\S\s+\S/.test(text) && /[a-z]/.test(text) && /[A-Z]|\w{6}/.test(text);
+
+/** With no header, only registrations are safe to read: one a line, or several civil ones. */
+function readBareList(text) {
+  const lines = parseRows(text.replace(/[;\t|]/g, ","), ",").map(({ row, cells }) => ({
+    row,
+    cells: cells.filter(isFilled),
+  }));
+  const start = lines.findIndex(
+    ({ cells }) => cells.some(isCivilRegistration) || !isPhrase(cells.join(" ")),
+  );
+  const list = start < 0 ? lines : lines.slice(start);
+  const tableRow = list.find(({ cells }) => cells.length > 1 && !cells.every(isCivilRegistration));
+  if (tableRow) {
+    throw refusedFile(
+      `Row ${tableRow.row} has several columns, but no header names them. Add a first row such as Registration, Type, Date, Note.`,
+    );
+  }
+  const records = list.flatMap(({ row, cells }) =>
+    cells.map((registration) => ({ row, fields: { registration } })),
+  );
+  return { records, ignoredColumns: [] };
+}
+
+/** `{ records: [{ row, fields, problem }], ignoredColumns }`, where `fields` holds cells as text. */
+export function readTable(rawText) {
+  const text = rawText.replace(/\r+\n?/g, "\n");
+  const header = findHeader(text);
+  return header ? readHeadedTable(text, header) : readBareList(text);
+}
