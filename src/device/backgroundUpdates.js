@@ -1,7 +1,8 @@
 // Keeps the app running with the phone locked, through location updates on "while using" permission.
 import * as Location from "expo-location";
-import { AppState, Platform } from "react-native";
+import { Platform } from "react-native";
 import { BACKGROUND_POLL_MS } from "../config.js";
+import { foreground } from "./foreground.js";
 import { sessionModule } from "./sessionModule.js";
 
 export const LOCATION_TASK = "session-location";
@@ -29,7 +30,7 @@ let ticks = null;
 
 async function ensureUpdates() {
   // Both platforms start updates only from the foreground. A woken app finds them running.
-  if (AppState.currentState !== "active") {
+  if (!foreground.getSnapshot()) {
     return Location.hasStartedLocationUpdatesAsync(LOCATION_TASK);
   }
   if (!(await Location.getForegroundPermissionsAsync()).granted) return false;

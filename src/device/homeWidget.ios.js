@@ -1,7 +1,7 @@
 // The home-screen widget on iOS, which reads its state from the app group's defaults.
 import { ExtensionStorage } from "@bacons/apple-targets";
-import { AppState } from "react-native";
 import { MINUTE_MS } from "../config.js";
+import { foreground } from "./foreground.js";
 import { sessionModule } from "./sessionModule.js";
 
 const STATE_KEY = "widgetState";
@@ -18,7 +18,7 @@ export const homeWidget = {
     storage().set(STATE_KEY, state && JSON.stringify(state));
     const reload = { time: Date.now(), sessionId: state?.sessionId };
     const mustWait =
-      AppState.currentState !== "active" &&
+      !foreground.getSnapshot() &&
       lastReload !== null &&
       reload.sessionId === lastReload.sessionId &&
       reload.time - lastReload.time < BACKGROUND_RELOAD_MS;

@@ -1,5 +1,5 @@
 // The lock-screen card on iOS: a live activity.
-import { AppState } from "react-native";
+import { foreground } from "./foreground.js";
 import { sessionModule } from "./sessionModule.js";
 
 let shownSessionId = null;
@@ -7,7 +7,7 @@ let shownSessionId = null;
 export const lockScreenCard = {
   async show(state) {
     // iOS starts an activity only from the foreground, and one that was swiped away stays away.
-    const mayStart = AppState.currentState === "active" && shownSessionId !== state.sessionId;
+    const mayStart = foreground.getSnapshot() && shownSessionId !== state.sessionId;
     const isShown = await sessionModule().showActivity(JSON.stringify(state), mayStart);
     if (isShown) shownSessionId = state.sessionId;
   },

@@ -1,7 +1,8 @@
 // Keeps background updates running for as long as a session is, and says when they cannot run.
-import { AppState, Platform } from "react-native";
+import { Platform } from "react-native";
 import { MINUTE_MS, SECOND_MS } from "../config.js";
 import { startBackgroundUpdates, stopBackgroundUpdates } from "../device/backgroundUpdates";
+import { foreground } from "../device/foreground.js";
 import { createStore } from "../store.js";
 
 // A tick only asks whether a step is due. At the polling pace, a slightly early one would skip a poll.
@@ -54,7 +55,7 @@ export function createSessionKeeper({ clock, onTick, report }) {
     getSnapshot: status.getSnapshot,
     follow({ session, mode }) {
       // Each return to the foreground tries again: a permission may have been given or taken.
-      const wanted = session && `${session.id} ${mode} ${AppState.currentState === "active"}`;
+      const wanted = session && `${session.id} ${mode} ${foreground.getSnapshot()}`;
       if (wanted === followed) return;
       followed = wanted;
       work = work.then(() => apply({ session, mode })).catch(report);

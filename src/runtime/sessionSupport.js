@@ -1,6 +1,6 @@
 // Carries a session beyond the screen: background steps, lock-screen taps, and clearing leftovers.
-import { AppState } from "react-native";
 import { BACKGROUND_POLL_MS } from "../config.js";
+import { foreground } from "../device/foreground.js";
 import { homeWidget } from "../device/homeWidget";
 import { clearNotifications } from "../device/notifications";
 import { tapStore } from "../device/tapStore";
@@ -10,6 +10,7 @@ import { createSessionKeeper } from "./sessionKeeper.js";
 export function attachSessionSupport({ clock, settings, place, world: worlds }) {
   let world = null;
   let leaveEngine = null;
+  let hadSession = false;
   let lastStepAt = -Infinity;
   let stepping = null;
   let work = Promise.resolve();
@@ -20,7 +21,13 @@ export function attachSessionSupport({ clock, settings, place, world: worlds }) 
 
   function followSession() {
     const mode = world.isDemo ? "demo" : place.getSnapshot().mode;
-    keeper.follow({ session: world.engine.getSnapshot().session, mode });
+    const { session } = world.engine.getSnapshot();
+    keeper.follow({ session, mode });
+    // Any snapshot can find the time up, but only a step records it, and the ticks have now stopped.
+    if (hadSession && !session && !foreground.getSnapshot()) {
+      enqueue(() => world.engine.step({ background: true }));
+    }
+    hadSession = session !== null;
   }
 
   async function redraw() {
@@ -42,12 +49,10 @@ export function attachSessionSupport({ clock, settings, place, world: worlds }) 
   function isStepDue() {
     const { session } = world.engine.getSnapshot();
     const now = clock.now();
-    if (!session || AppState.currentState === "active") return false;
+    if (!session || foreground.getSnapshot()) return false;
     return (
-      now >= session.endsAt ||
       // While the feed backs off, the card still has to learn that it is offline.
-      now - lastStepAt >= BACKGROUND_POLL_MS ||
-      world.engine.msUntilPoll({ background: true }) <= 0
+      now - lastStepAt >= BACKGROUND_POLL_MS || world.engine.msUntilPoll({ background: true }) <= 0
     );
   }
 
@@ -76,6 +81,7 @@ export function attachSessionSupport({ clock, settings, place, world: worlds }) 
     followSession();
     // Drawing afresh removes whatever a killed run or the other world left on the lock screen.
     enqueue(async () => {
+      await previous?.engine.settled();
       await previous?.lockScreen.settled();
       await world.lockScreen.forget();
     });
@@ -86,9 +92,9 @@ export function attachSessionSupport({ clock, settings, place, world: worlds }) 
   enterWorld();
   worlds.subscribe(enterWorld);
   place.subscribe(followSession);
-  AppState.addEventListener("change", (appState) => {
+  foreground.subscribe((isInFront) => {
     followSession();
-    if (appState === "active") drainTaps();
+    if (isInFront) drainTaps();
   });
 
   return {

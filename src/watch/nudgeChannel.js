@@ -35,6 +35,7 @@ function wordNudge(aircraft, reasons, units) {
     hex: aircraft.hex,
     title: joinFacts(aircraftLabel(aircraft), ...labels),
     body: `${facts}. ${lookSentence(aircraft)}`,
+    isUrgent: reasons.has("emergency"),
   };
 }
 

@@ -24,10 +24,9 @@ const ticketSchema = schema.variant("action", [
     sessionId: schema.string(),
   }),
 ]);
+const wholeMs = schema.pipe(schema.number(), schema.transform(Math.round));
 const jsonOf = (shape) => schema.pipe(schema.string(), schema.parseJson(), shape);
-const tapSchema = jsonOf(
-  schema.object({ tappedAt: schema.number(), ticket: jsonOf(ticketSchema) }),
-);
+const tapSchema = jsonOf(schema.object({ tappedAt: wholeMs, ticket: jsonOf(ticketSchema) }));
 
 export const spotTicket = (sighting, isDemo) =>
   JSON.stringify({ action: "spot", isDemo, sighting });
@@ -35,14 +34,18 @@ export const spotTicket = (sighting, isDemo) =>
 export const endTicket = (sessionId, isDemo) =>
   JSON.stringify({ action: "end", isDemo, sessionId });
 
-async function applyTap({ id, tappedAt, ticket }, { engine, logbook, lockScreen }) {
-  if (ticket.action === "end") {
-    // The button of an earlier session must not end this one.
-    if (engine.getSnapshot().session?.id === ticket.sessionId) await engine.stopSession();
-    return;
-  }
+async function endSession(logbook, sessionId, tappedAt) {
+  const session = await logbook.sessions.active();
+  // The button of an earlier session must not end this one, and an overdue one expires instead.
+  if (session?.id !== sessionId || tappedAt >= session.endsAt) return;
+  const endedAt = Math.max(tappedAt, session.startedAt);
+  await logbook.sessions.finish(sessionId, { status: "ended", endedAt });
+}
+
+async function applyTap({ id, tappedAt, ticket }, { logbook, lockScreen }) {
+  if (ticket.action === "end") return endSession(logbook, ticket.sessionId, tappedAt);
   const { outcome } = await logbook.spots.mark(ticket.sighting, {
-    spottedAt: Math.round(tappedAt),
+    spottedAt: tappedAt,
     source: "liveActivity",
     tapId: id,
   });

@@ -1,0 +1,5 @@
+// Checks the native side as far as it can be checked without Xcode or the Android SDK.
+// The syntax checks need ktlint and Python's tree-sitter-swift, which .ci/native installs.
+import "./native/checkAndroid.js";
+import "./native/checkIos.js";
+import "./native/checkSyntax.js";

@@ -1,0 +1,95 @@
+// What the generated Android project must and must not contain.
+import assert from "node:assert/strict";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { before, describe, test } from "node:test";
+import configPlugins from "expo/config-plugins.js";
+import { prebuild, SAMPLE_SETTINGS } from "./prebuild.js";
+
+const { Manifest } = configPlugins.AndroidConfig;
+const MAIN = "android/app/src/main";
+const MAP_KEY_NAME = "com.google.android.geo.API_KEY";
+const USED_PERMISSIONS = [
+  "ACCESS_COARSE_LOCATION",
+  "ACCESS_FINE_LOCATION",
+  "FOREGROUND_SERVICE",
+  "FOREGROUND_SERVICE_LOCATION",
+  "HIGH_SAMPLING_RATE_SENSORS",
+  "INTERNET",
+  "POST_NOTIFICATIONS",
+  // expo-task-manager schedules persisted jobs, and crashes without it.
+  "RECEIVE_BOOT_COMPLETED",
+  "VIBRATE",
+  "WAKE_LOCK",
+].map((name) => `android.permission.${name}`);
+
+const readManifest = (build) =>
+  Manifest.readAndroidManifestAsync(build.pathOf(`${MAIN}/AndroidManifest.xml`));
+
+const mapKeyOf = (manifest) =>
+  Manifest.getMainApplicationMetaDataValue(manifest, MAP_KEY_NAME) ?? null;
+
+function permissionsOfLibrary(sourceFolder) {
+  const path = join(sourceFolder, "src/main/AndroidManifest.xml");
+  const text = existsSync(path) ? readFileSync(path, "utf8") : "";
+  return [...text.matchAll(/<uses-permission\s+android:name="([^"]+)"/g)].map((match) => match[1]);
+}
+
+describe("Android, with nothing set", () => {
+  let build;
+  let manifest;
+  let expoProjects;
+  let otherLibraries;
+  before(async () => {
+    build = prebuild("android");
+    manifest = await readManifest(build);
+    expoProjects = build.autolink("resolve", "android").modules.flatMap(({ projects }) => projects);
+    otherLibraries = build.autolink("react-native-config", "android").dependencies;
+  });
+
+  test("the app's module and the widget library are linked", () => {
+    const classes = expoProjects.flatMap(({ modules }) => modules.map((each) => each.classifier));
+    assert.ok(classes.includes("expo.modules.watchsession.WatchSessionModule"));
+    assert.ok(otherLibraries["react-native-android-widget"].platforms.android);
+  });
+
+  test("the app and its linked packages ask only for the permissions that it uses", () => {
+    const folders = [
+      ...expoProjects,
+      ...Object.values(otherLibraries).map(({ platforms }) => platforms.android),
+    ].map(({ sourceDir }) => sourceDir);
+    const asked = new Set(folders.flatMap(permissionsOfLibrary));
+    for (const { $: attributes } of manifest.manifest["uses-permission"]) {
+      if (attributes["tools:node"] === "remove") asked.delete(attributes["android:name"]);
+      else asked.add(attributes["android:name"]);
+    }
+    assert.deepEqual([...asked].sort(), USED_PERMISSIONS);
+  });
+
+  test("a backup holds the logbook's folder and nothing else", () => {
+    const { $: attributes } = Manifest.getMainApplicationOrThrow(manifest);
+    assert.equal(attributes["android:allowBackup"], "true");
+    const includesOf = (attribute) =>
+      build.read(`${MAIN}/res/${attributes[attribute].slice(1)}.xml`).match(/<include [^>]+>/g);
+    const logbook = `<include domain="file" path="SQLite/" />`;
+    assert.deepEqual(includesOf("android:fullBackupContent"), [logbook]);
+    assert.deepEqual(includesOf("android:dataExtractionRules"), [logbook, logbook]);
+  });
+
+  test("the widget's receiver is where the module's alarm looks for it", () => {
+    const { receiver } = Manifest.getMainApplicationOrThrow(manifest);
+    assert.deepEqual(
+      receiver.map(({ $: attributes }) => attributes["android:name"]),
+      [".widget.NearestAircraft"],
+    );
+  });
+
+  test("it has no map key", () => assert.equal(mapKeyOf(manifest), null));
+});
+
+test("Android takes its package and map key from the environment", async () => {
+  const build = prebuild("android", SAMPLE_SETTINGS);
+  assert.match(build.read("android/app/build.gradle"), /applicationId 'org\.sample\.spotting'/);
+  assert.ok(existsSync(build.pathOf(`${MAIN}/java/org/sample/spotting/widget`)));
+  assert.equal(mapKeyOf(await readManifest(build)), SAMPLE_SETTINGS.ANDROID_MAP_KEY);
+});
