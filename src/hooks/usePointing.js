@@ -1,23 +1,17 @@
 // The Finder's live guidance. The sensors run only while it is on show and has an aircraft.
 import { useIsFocused } from "@react-navigation/native";
 import { replaceEqualDeep } from "@tanstack/react-query";
-import { useEffect, useState, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { useEffect, useState } from "react";
+import { foreground } from "../device/foreground.js";
 import { tapOnTarget } from "../device/haptics.js";
 import { watchMotion } from "../device/motion";
 import { createPointingTracker, declinationAt } from "../sky/pointingTracker.js";
 import { useRuntime, useWorld } from "./useRuntime.js";
 import { useSky } from "./useSky.js";
+import { useStore } from "./useStore.js";
 
 const FRAME_MS = 33;
 const STARTING = { sensors: "starting", guidance: null };
-
-function subscribeToAppState(notify) {
-  const subscription = AppState.addEventListener("change", notify);
-  return () => subscription.remove();
-}
-// A session keeps the app running in a pocket, where the Finder must not go on tapping.
-const isAppShown = () => AppState.currentState !== "background";
 
 // Whole degrees, so that a steady hand causes no render.
 const rounded = ({ rightDeg, upDeg, arrowDeg, isOnTarget }) => ({
@@ -34,8 +28,9 @@ export function usePointing(hex) {
   const lat = useSky((sky) => sky.home?.lat);
   const lon = useSky((sky) => sky.home?.lon);
   const isFocused = useIsFocused();
-  const isShown = useSyncExternalStore(subscribeToAppState, isAppShown);
-  const isActive = isFocused && isShown && hex !== null && lat !== undefined;
+  // A session keeps the app running in a pocket, where the Finder must not go on tapping.
+  const isInFront = useStore(foreground);
+  const isActive = isFocused && isInFront && hex !== null && lat !== undefined;
   const [pointing, setPointing] = useState(STARTING);
 
   useEffect(() => {

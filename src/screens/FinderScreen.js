@@ -1,77 +1,76 @@
 // The Finder: points the phone, and so the eye, at one aircraft.
-import { useState } from "react";
 import { ScrollView, View } from "react-native";
 import { ArrowGuide } from "../components/finder/ArrowGuide.js";
 import { TextGuide } from "../components/finder/TextGuide.js";
+import { AppText } from "../components/kit/AppText.js";
 import { Button, RoundButton } from "../components/kit/Button.js";
 import { PageHeading } from "../components/kit/Headings.js";
 import { Notice } from "../components/kit/Notices.js";
 import { Page } from "../components/kit/Page.js";
+import { estimated } from "../components/sky/aircraftWords.js";
+import { FEED_CREDIT } from "../config.js";
 import { aircraftLabel, formatDistance, joinFacts, typeLabel } from "../format.js";
+import { useAircraft } from "../hooks/useAircraft.js";
 import { useStyles } from "../hooks/usePalette.js";
 import { usePointing } from "../hooks/usePointing.js";
 import { useSettings, useWorld } from "../hooks/useRuntime.js";
-import { useSky } from "../hooks/useSky.js";
 import { useSpotting } from "../hooks/useSpotting.js";
 import { spacing } from "../theme.js";
 
 const STATUS_BAR_PT = 3;
 
-function reasonNotToAim(aircraft, isFrozen) {
-  if (!aircraft) return "gone";
-  if (isFrozen) return "frozen";
+function reasonNotToAim({ aircraft, isGone, sky }) {
+  if (isGone) return "gone";
+  if (sky.isFrozen) return "frozen";
   return aircraft.elevationDeg === null ? "noHeight" : null;
 }
 
 export function FinderScreen({ navigation, route }) {
   const styles = useStyles(stylesFor);
   const { hex } = route.params;
-  const { engine } = useWorld();
+  const { isDemo } = useWorld();
   const { units } = useSettings();
   const { markSpotted } = useSpotting();
-  const { isFrozen } = useSky();
-  const aircraft = engine.find(hex);
-  const obstacle = reasonNotToAim(aircraft, isFrozen);
+  const { aircraft, isGone, sky } = useAircraft(hex);
+  const obstacle = reasonNotToAim({ aircraft, isGone, sky });
   const { sensors, guidance } = usePointing(obstacle ? null : hex);
   const isAiming = !obstacle && guidance !== null;
-
-  // Someone who saw it just before it left the feed can still log it.
-  const [shown, setShown] = useState(aircraft);
-  if (aircraft && aircraft !== shown) setShown(aircraft);
+  const distance = !isGone && estimated(aircraft, formatDistance(aircraft.distanceKm, units));
+  const footer = aircraft && (
+    <Button
+      kind="filled"
+      icon="eye-outline"
+      label="Mark Spotted"
+      onPress={() => markSpotted(aircraft)}
+    />
+  );
 
   return (
-    <Page
-      isBare
-      footer={
-        shown && <Button kind="filled" label="Mark Spotted" onPress={() => markSpotted(shown)} />
-      }
-    >
+    <Page isBare footer={footer}>
       <View
         style={[styles.bar, isAiming && (guidance.isOnTarget ? styles.found : styles.seeking)]}
       />
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <PageHeading
           label="Finder"
-          title={aircraftLabel(shown ?? { hex })}
-          explanation={
-            shown &&
-            joinFacts(
-              typeLabel(shown),
-              aircraft && formatDistance(aircraft.distanceKm, units),
-              aircraft?.isEstimate && "position estimated",
-            )
-          }
+          title={aircraftLabel(aircraft ?? { hex })}
+          explanation={aircraft && joinFacts(typeLabel(aircraft), distance)}
           trailing={<RoundButton icon="close" label="Close" onPress={() => navigation.goBack()} />}
         />
         {isAiming && <ArrowGuide aircraft={aircraft} guidance={guidance} />}
-        {!isAiming && aircraft && <TextGuide aircraft={aircraft} reason={obstacle ?? sensors} />}
-        {!aircraft && (
+        {!isAiming && !isGone && <TextGuide aircraft={aircraft} reason={obstacle ?? sensors} />}
+        {isGone && (
           <View style={styles.gone}>
             <Notice
               headline="This aircraft has left the feed"
-              explanation="It has landed, or flown out of range. The Finder resumes if it returns."
+              explanation="It has landed, or flown out of range. If you saw it, you can still log it."
             />
           </View>
+        )}
+        {!isDemo && (
+          <AppText variant="tag" tone="secondaryText" isCentred style={styles.credit}>
+            {FEED_CREDIT}
+          </AppText>
         )}
       </ScrollView>
     </Page>
@@ -82,6 +81,7 @@ const stylesFor = (palette) => ({
   bar: { height: STATUS_BAR_PT, backgroundColor: palette.hairline },
   seeking: { backgroundColor: palette.accent },
   found: { backgroundColor: palette.onTarget },
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.base },
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.tight },
+  credit: { marginTop: spacing.tight },
   gone: { flexGrow: 1, justifyContent: "center" },
 });

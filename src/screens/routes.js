@@ -1,5 +1,6 @@
 // Every screen, by its route name.
 import { AircraftScreen } from "./AircraftScreen.js";
+import { FinderScreen } from "./FinderScreen.js";
 import { OnboardingScreen } from "./OnboardingScreen.js";
 import { SkyScreen } from "./SkyScreen.js";
 
@@ -12,4 +13,8 @@ export const onboardingRoutes = [{ name: "Onboarding", component: OnboardingScre
 /** Open both during onboarding and after it. */
 export const sharedRoutes = [];
 
-export const stackRoutes = [{ name: "Aircraft", component: AircraftScreen }];
+export const stackRoutes = [
+  { name: "Aircraft", component: AircraftScreen },
+  // A native modal would cover the toast and the confirmation sheet on iOS.
+  { name: "Finder", component: FinderScreen, options: { animation: "slide_from_bottom" } },
+];

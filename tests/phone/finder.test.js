@@ -1,6 +1,7 @@
 // The Finder on a phone, with the real engine, and sensors that speak each platform's convention.
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, render, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { getForegroundPermissionsAsync, watchHeadingAsync } from "expo-location";
@@ -69,19 +70,22 @@ async function openFinder(target = { bearingDeg: 45, elevationDeg: 32 }) {
     settings: createStore(defaultSettings),
     world: createStore({ engine: rig.engine, logbook: rig.logbook }),
   };
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   render(
     <RuntimeContext value={runtime}>
-      <SafeAreaProvider>
-        <NavigationContainer>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            <Stack.Screen
-              name="Finder"
-              component={FinderScreen}
-              initialParams={{ hex: record.hex }}
-            />
-          </Stack.Navigator>
-        </NavigationContainer>
-      </SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <SafeAreaProvider>
+          <NavigationContainer>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen
+                name="Finder"
+                component={FinderScreen}
+                initialParams={{ hex: record.hex }}
+              />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </SafeAreaProvider>
+      </QueryClientProvider>
     </RuntimeContext>,
   );
   await wait(FRAME_MS);
