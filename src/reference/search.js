@@ -9,6 +9,7 @@ const RESULT_LIMIT = 12;
 const SHORT_LIST_LIMIT = 60;
 const QUERY_LIMIT_CHARACTERS = 48;
 const SHORTEST_SLIP_CHARACTERS = 4;
+export const SHORTEST_PLACE_CHARACTERS = 2;
 const FUZZY_OPTIONS = { keys: ["terms"], ignoreLocation: true, ignoreFieldNorm: true };
 const SLIP_THRESHOLD = 0.34;
 
@@ -84,7 +85,7 @@ async function airportsByName(database, query) {
 /** Each result also has `region`, a state's code or null, to tell one Springfield from another. */
 export async function findAirports(database, text) {
   const query = foldText(queryOf(text).replace(COMMON_AIRPORT_WORDS, ""));
-  if (query.length < 2) return [];
+  if (query.length < SHORTEST_PLACE_CHARACTERS) return [];
   const code = query.toUpperCase();
   const coded = /^\w{3,4}$/.test(code)
     ? await shortList(database, AIRPORTS, "iata = ? OR icao = ?", [code, code])

@@ -1,6 +1,8 @@
 // Every screen, by its route name.
 import { AircraftScreen } from "./AircraftScreen.js";
+import { CreditsScreen } from "./CreditsScreen.js";
 import { FinderScreen } from "./FinderScreen.js";
+import { LocationScreen } from "./LocationScreen.js";
 import { OnboardingScreen } from "./OnboardingScreen.js";
 import { SkyScreen } from "./SkyScreen.js";
 
@@ -11,10 +13,11 @@ export const tabRoutes = [
 export const onboardingRoutes = [{ name: "Onboarding", component: OnboardingScreen }];
 
 /** Open both during onboarding and after it. */
-export const sharedRoutes = [];
+export const sharedRoutes = [{ name: "Location", component: LocationScreen }];
 
 export const stackRoutes = [
   { name: "Aircraft", component: AircraftScreen },
+  { name: "Credits", component: CreditsScreen },
   // A native modal would cover the toast and the confirmation sheet on iOS.
   { name: "Finder", component: FinderScreen, options: { animation: "slide_from_bottom" } },
 ];
