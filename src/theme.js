@@ -11,7 +11,7 @@ export const lightPalette = {
   hairline: "#17130E1A",
   outline: "#17130E47",
   accent: "#7D5F36",
-  accentTint: "#7D5F3614",
+  accentTint: "#7D5F360F",
   positive: "#4E6855",
   positiveTint: "#4E685514",
   danger: "#A6362C",

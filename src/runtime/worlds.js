@@ -1,5 +1,4 @@
 // A world is an engine with all that it is handed. There is the live one, and the demo.
-import uuid from "react-native-uuid";
 import { feedAddress } from "../device/feedAddress";
 import { openLogbookDatabase, openThrowawayDatabase } from "../device/logbookDatabase";
 import { createAdsbSource } from "../feed/adsbSource.js";
@@ -7,6 +6,8 @@ import { createDemoSky } from "../feed/demoSky.js";
 import { openLogbook } from "../logbook/logbook.js";
 import { createEngine } from "../watch/engine.js";
 import { createChannels } from "./channels.js";
+
+let worldCount = 0;
 
 async function openWorld({ clock, settings, source, reference, database, isDemo }) {
   const logbook = await openLogbook({ database, clock });
@@ -25,7 +26,7 @@ async function openWorld({ clock, settings, source, reference, database, isDemo 
     ...channels,
   });
   await engine.restore();
-  return { id: uuid.v4(), engine, logbook, reference, isDemo, ...channels };
+  return { id: ++worldCount, engine, logbook, reference, isDemo, ...channels };
 }
 
 export const openLiveWorld = async (shared) =>

@@ -10,7 +10,8 @@ import { Panel } from "../components/kit/Panel.js";
 import { TagGroup } from "../components/kit/Tag.js";
 import {
   estimated,
-  movementPhrase,
+  approachWord,
+  climbTrend,
   tagsOf,
   wasJustSpotted,
 } from "../components/sky/aircraftWords.js";
@@ -65,7 +66,7 @@ function WhereToLook({ aircraft, units, isLive }) {
           {estimated(aircraft, formatDistance(aircraft.distanceKm, units))}
         </AppText>
         <AppText variant="small" tone="secondaryText">
-          {isLive && movementPhrase(aircraft)}
+          {isLive && joinFacts(approachWord(aircraft), climbTrend(aircraft)?.word)}
         </AppText>
       </View>
     </Panel>

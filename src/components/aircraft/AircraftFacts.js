@@ -1,6 +1,5 @@
 // Everything known about an aircraft, as ruled labels and values.
 import { memo } from "react";
-import { LEVEL_FLIGHT_FT_MIN } from "../../config.js";
 import {
   compassPoint,
   emergencyLabel,
@@ -16,17 +15,20 @@ import {
 } from "../../format.js";
 import { FactLine } from "../kit/Facts.js";
 import { GroupHeading } from "../kit/Headings.js";
-import { estimated } from "../sky/aircraftWords.js";
+import { climbTrend, estimated } from "../sky/aircraftWords.js";
 
 const WAKE_CLASSES = { L: "Light", M: "Medium", H: "Heavy", J: "Super" };
 
 const directionOf = (degrees) =>
   degrees == null ? NOT_KNOWN : `${compassPoint(degrees)} ${Math.round(degrees) % 360}°`;
 
-function climbOf(rateFtMin, units) {
-  if (rateFtMin == null) return NOT_KNOWN;
-  if (Math.abs(rateFtMin) <= LEVEL_FLIGHT_FT_MIN) return "Level";
-  return `${rateFtMin > 0 ? "+" : ""}${formatAltitude(rateFtMin, units)}/min`;
+function climbOf(aircraft, units) {
+  const { verticalRateFtMin } = aircraft;
+  if (verticalRateFtMin == null) return NOT_KNOWN;
+  const trend = climbTrend(aircraft);
+  return trend
+    ? `${trend.arrow} ${formatAltitude(Math.abs(verticalRateFtMin), units)}/min`
+    : "Level";
 }
 
 function closestOf({ closestInS, group }) {
@@ -53,7 +55,7 @@ export function AircraftFacts({ aircraft, units, time }) {
     <>
       <GroupHeading title="Flight" />
       {measured("Altitude", formatAltitude(aircraft.altFt, units))}
-      {measured("Climb", climbOf(aircraft.verticalRateFtMin, units))}
+      {measured("Climb", climbOf(aircraft, units))}
       {measured("Ground speed", formatSpeed(aircraft.groundSpeedKt, units))}
       {measured("Track", directionOf(aircraft.trackDeg))}
       {measured("Squawk", squawk || NOT_KNOWN, emergencyKind ? "danger" : "text")}

@@ -12,22 +12,11 @@ const MARK_PT = 34;
 export function AppMark({ style }) {
   const styles = useStyles(stylesFor);
   const { accent, text } = usePalette();
-  const { viewBox, dome, horizon, aircraft, aircraftPlacement } = brandMark;
+  const { size, dial, aircraft, aircraftPlacement } = brandMark;
   return (
     <View style={[styles.line, style]}>
-      <Svg
-        width={MARK_PT}
-        height={MARK_PT}
-        viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.size} ${viewBox.size}`}
-        aria-hidden
-      >
-        <Path
-          d={dome + horizon}
-          stroke={accent}
-          strokeWidth={2}
-          strokeLinecap="round"
-          fill="none"
-        />
+      <Svg width={MARK_PT} height={MARK_PT} viewBox={`0 0 ${size} ${size}`} aria-hidden>
+        <Path d={dial} stroke={accent} strokeWidth={2} strokeLinecap="round" fill="none" />
         <Path d={aircraft} transform={aircraftPlacement} fill={text} />
       </Svg>
       <AppText variant="label" tone="accent" style={styles.name}>

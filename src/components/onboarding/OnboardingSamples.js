@@ -57,7 +57,9 @@ export function RoundingSample() {
         <Circle cx={150} cy={45} r={5} fill={palette.accent} />
       </Svg>
       <FactLine isMeasured label="Stays here" value="51.4712, −0.4431" />
-      <FactLine isMeasured label="Is sent" value="51.47, −0.44" tone="accent" />
+      <View style={styles.lastLine}>
+        <FactLine isMeasured label="Is sent" value="51.47, −0.44" tone="accent" />
+      </View>
     </Panel>
   );
 }
@@ -81,7 +83,8 @@ export function NudgeSample() {
 }
 
 const stylesFor = () => ({
-  rounding: { paddingBottom: spacing.tight },
+  rounding: { paddingBottom: 0, overflow: "hidden" },
+  lastLine: { marginBottom: -1 },
   nudge: { flexDirection: "row", alignItems: "center", gap: spacing.snug },
   words: { flex: 1, gap: spacing.hair },
 });

@@ -13,12 +13,12 @@ import {
 } from "../../format.js";
 import { useIsLargeText, useStyles, useTextScale } from "../../hooks/usePalette.js";
 import { useSpotting } from "../../hooks/useSpotting.js";
-import { spacing } from "../../theme.js";
+import { spacing, TOUCH_TARGET_PT } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
 import { RoundButton } from "../kit/Button.js";
 import { Tag } from "../kit/Tag.js";
 import { Tappable } from "../kit/Tappable.js";
-import { estimated, movementPhrase, spokenSentence, tagsOf } from "./aircraftWords.js";
+import { approachWord, climbTrend, estimated, spokenSentence, tagsOf } from "./aircraftWords.js";
 
 const RAIL_PT = 40;
 
@@ -32,10 +32,11 @@ export const AircraftRow = memo(function AircraftRow(props) {
   const name = aircraftLabel(aircraft);
   const tone = isGrey ? "secondaryText" : "text";
   const figureTone = aircraft.isEstimate ? "secondaryText" : tone;
-  const movement = remark ?? movementPhrase(aircraft);
+  const movement = remark ?? approachWord(aircraft);
+  const trend = climbTrend(aircraft);
 
   return (
-    <View testID={`row-${aircraft.hex}`} style={[styles.row, isSelected && styles.selected]}>
+    <View testID={`row-${aircraft.hex}`} style={isSelected && styles.selected}>
       <Tappable
         label={joinFacts(remark, spokenSentence(aircraft, units))}
         onPress={() => onOpen(aircraft.hex)}
@@ -50,7 +51,7 @@ export const AircraftRow = memo(function AircraftRow(props) {
           </AppText>
         </View>
         <View style={styles.body}>
-          <View style={!isLargeText && styles.columns}>
+          <View style={[styles.facts, !isLargeText && styles.columns]}>
             <View style={!isLargeText && styles.body}>
               <AppText variant="bodyStrong" tone={tone}>
                 {name}
@@ -66,6 +67,7 @@ export const AircraftRow = memo(function AircraftRow(props) {
             </View>
             <View style={isLargeText ? styles.figuresBelow : styles.figures}>
               <AppText variant="figure" tone={figureTone}>
+                {trend && `${trend.arrow} `}
                 {formatAltitude(aircraft.altFt, units)}
               </AppText>
               <AppText variant="figure" tone={figureTone}>
@@ -99,15 +101,13 @@ export const AircraftRow = memo(function AircraftRow(props) {
 });
 
 const stylesFor = (palette) => ({
-  row: { flexDirection: "row", paddingRight: spacing.tight },
   selected: { backgroundColor: palette.prominent },
   open: {
-    flex: 1,
     flexDirection: "row",
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.hair,
+    paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.snug,
   },
+  facts: { marginRight: TOUCH_TARGET_PT - spacing.tight },
   body: { flex: 1 },
   columns: { flexDirection: "row", gap: spacing.tight },
   figures: { alignItems: "flex-end", gap: spacing.hair / 2, paddingTop: spacing.hair / 2 },
@@ -120,7 +120,7 @@ const stylesFor = (palette) => ({
     marginTop: spacing.hair,
   },
   movement: { marginRight: spacing.hair },
-  spot: { marginTop: spacing.tight },
+  spot: { position: "absolute", top: spacing.tight, right: spacing.tight },
   rule: {
     position: "absolute",
     left: spacing.gutter,

@@ -50,7 +50,7 @@ export function NextPassCard({ nextPass, isFailing, isBrief, units, onOpen }) {
   const { aircraft, etaS, closestKm, closestElevationDeg } = nextPass;
   const what = joinFacts(aircraftLabel(aircraft), typeLabel(aircraft));
   const when = whenPhrase(etaS);
-  const how = `From the ${compassWord(aircraft.bearingDeg)}, passing ${formatDistance(closestKm, units)} away, ${formatDegrees(closestElevationDeg)} up.`;
+  const how = `From the ${compassWord(aircraft.bearingDeg)}, passing ${formatDistance(closestKm, units)} away, ${formatDegrees(closestElevationDeg)}\u00a0up.`;
   return (
     <Panel
       testID="next-pass"

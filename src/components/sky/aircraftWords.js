@@ -12,19 +12,18 @@ import {
 
 // Slower than this, an aircraft is passing by rather than coming or going.
 const ABEAM_KM_MIN = 0.1;
+const CLIMBING = { word: "Climbing", arrow: "↑" };
+const DESCENDING = { word: "Descending", arrow: "↓" };
 
-const capitalised = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+export function approachWord({ group, closingRateKmMin }) {
+  if (group === "ground" || Math.abs(closingRateKmMin) <= ABEAM_KM_MIN) return null;
+  return closingRateKmMin > 0 ? "Approaching" : "Leaving";
+}
 
-/** "Approaching, descending" */
-export function movementPhrase({ group, closingRateKmMin, verticalRateFtMin }) {
-  if (group === "ground") return "";
-  const words = [
-    closingRateKmMin > ABEAM_KM_MIN && "approaching",
-    closingRateKmMin < -ABEAM_KM_MIN && "leaving",
-    verticalRateFtMin > LEVEL_FLIGHT_FT_MIN && "climbing",
-    verticalRateFtMin < -LEVEL_FLIGHT_FT_MIN && "descending",
-  ];
-  return capitalised(words.filter(Boolean).join(", "));
+/** `{ word, arrow }`, or null in level flight. */
+export function climbTrend({ group, verticalRateFtMin }) {
+  if (group === "ground" || Math.abs(verticalRateFtMin ?? 0) <= LEVEL_FLIGHT_FT_MIN) return null;
+  return verticalRateFtMin > 0 ? CLIMBING : DESCENDING;
 }
 
 export const tagsOf = ({ emergencyKind, history, identity, isEstimate }) =>
@@ -57,7 +56,8 @@ export function spokenSentence(aircraft, units) {
     ...tagsOf(aircraft).map(({ label }) => label.toLowerCase()),
     spokenAltitude(aircraft.altFt, units),
     `${distanceFigure(aircraft.distanceKm, units)} ${unitsOf(units).distance.word} away`,
-    movementPhrase(aircraft).toLowerCase(),
+    approachWord(aircraft)?.toLowerCase(),
+    climbTrend(aircraft)?.word.toLowerCase(),
   ];
   return `${parts.filter(Boolean).join(", ")}: ${lookSentence(aircraft).toLowerCase()}`;
 }

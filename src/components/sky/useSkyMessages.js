@@ -35,7 +35,7 @@ function useWaysOn() {
       label: "Set location",
       onPress: () => navigation.navigate("Location", { reason: problem }),
     },
-    retry: { label: "Try again", onPress: engine.retryNow },
+    retry: { label: "Try again", onPress: () => engine.retryNow() },
     demo: { label: "Try a demo sky", onPress: () => attempt("The demo did not start", startDemo) },
     widen: { label: "Change the radius", onPress: () => navigation.navigate("Settings") },
   };
