@@ -1,10 +1,11 @@
 // Turns spots and detections into table rows and back, and inserts many rows in one statement.
-import uuid from "react-native-uuid";
+// By its path, because Node gives the package's default export another shape than Metro does.
+import { v4 as randomUuid } from "react-native-uuid/dist/v4.js";
 import { airlineCodeOf, registrationKey } from "../sky/identifiers.js";
 import { inBatches } from "./batches.js";
 import { momentAt, sortKeyOf, timeOfDay } from "./moments.js";
 
-export const newId = () => uuid.v4();
+export const newId = () => randomUuid();
 
 export const tailKeyOf = (registration) => (registration && registrationKey(registration)) || null;
 
