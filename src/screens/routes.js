@@ -1,13 +1,23 @@
 // Every screen, by its route name.
 import { AircraftScreen } from "./AircraftScreen.js";
+import { AirlinesScreen } from "./AirlinesScreen.js";
 import { CreditsScreen } from "./CreditsScreen.js";
+import { DiagnosticsScreen } from "./DiagnosticsScreen.js";
 import { FinderScreen } from "./FinderScreen.js";
 import { LocationScreen } from "./LocationScreen.js";
 import { OnboardingScreen } from "./OnboardingScreen.js";
+import { RecapScreen } from "./RecapScreen.js";
+import { SessionsScreen } from "./SessionsScreen.js";
+import { SettingsScreen } from "./SettingsScreen.js";
 import { SkyScreen } from "./SkyScreen.js";
 
 export const tabRoutes = [
   { name: "Sky", component: SkyScreen, options: { title: "Sky", icon: "airplane-outline" } },
+  {
+    name: "Sessions",
+    component: SessionsScreen,
+    options: { title: "Sessions", icon: "time-outline" },
+  },
 ];
 
 export const onboardingRoutes = [{ name: "Onboarding", component: OnboardingScreen }];
@@ -17,6 +27,10 @@ export const sharedRoutes = [{ name: "Location", component: LocationScreen }];
 
 export const stackRoutes = [
   { name: "Aircraft", component: AircraftScreen },
+  { name: "Settings", component: SettingsScreen },
+  { name: "Airlines", component: AirlinesScreen },
+  { name: "Diagnostics", component: DiagnosticsScreen },
+  { name: "Recap", component: RecapScreen },
   { name: "Credits", component: CreditsScreen },
   // A native modal would cover the toast and the confirmation sheet on iOS.
   { name: "Finder", component: FinderScreen, options: { animation: "slide_from_bottom" } },

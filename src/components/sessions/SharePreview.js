@@ -1,0 +1,77 @@
+// Shows the card over black, exactly as it will be sent, and sends it.
+import { useMutation } from "@tanstack/react-query";
+import { useRef } from "react";
+import { Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { APP_NAME } from "../../config.js";
+import { shareViewAsImage } from "../../device/shareImage.js";
+import { PaletteContext } from "../../hooks/usePalette.js";
+import { darkPalette, spacing } from "../../theme.js";
+import { AppText } from "../kit/AppText.js";
+import { Button } from "../kit/Button.js";
+import { Caution } from "../kit/Notices.js";
+import { ShareCard } from "./ShareCard.js";
+
+const fileNameOf = ({ date }) => `${APP_NAME} ${date}.png`.toLowerCase().replaceAll(" ", "-");
+
+export function SharePreview({ facts, onClose }) {
+  const card = useRef(null);
+  const { top, bottom } = useSafeAreaInsets();
+  const sharing = useMutation({
+    mutationFn: () => shareViewAsImage(card, fileNameOf(facts)),
+    networkMode: "always",
+    gcTime: 0,
+  });
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label="Share card"
+      onRequestClose={onClose}
+    >
+      <PaletteContext value={darkPalette}>
+        <View style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom }]}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.stage}>
+            <ShareCard ref={card} facts={facts} />
+            <AppText variant="note" tone="secondaryText" isCentred>
+              It holds no coordinates and no place name.
+            </AppText>
+          </ScrollView>
+          <View style={styles.actions}>
+            {/* The modal covers the toast, so a failure is told here. */}
+            {sharing.isError && (
+              <View role="alert">
+                <Caution
+                  tone="danger"
+                  message={`The card was not shared. ${sharing.error.message}`}
+                />
+              </View>
+            )}
+            <Button
+              kind="filled"
+              icon="share-outline"
+              label="Share"
+              disabled={sharing.isPending}
+              onPress={() => sharing.mutate()}
+            />
+            <Button kind="plain" label="Close" onPress={onClose} />
+          </View>
+        </View>
+      </PaletteContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: darkPalette.scrim },
+  stage: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.base,
+    paddingHorizontal: spacing.tight,
+    paddingVertical: spacing.gutter,
+  },
+  actions: { gap: spacing.tight, paddingHorizontal: spacing.gutter, paddingVertical: spacing.snug },
+});

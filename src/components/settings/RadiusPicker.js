@@ -1,0 +1,47 @@
+// The watch radius: a big value, a step either way, and presets.
+import { StyleSheet, View } from "react-native";
+import { DEFAULT_RADIUS_KM, LARGEST_RADIUS_KM, SMALLEST_RADIUS_KM } from "../../config.js";
+import { formatRadius } from "../../format.js";
+import { spacing } from "../../theme.js";
+import { AppText } from "../kit/AppText.js";
+import { RoundButton } from "../kit/Button.js";
+import { SegmentPicker } from "../kit/Choices.js";
+import { SettingBlock } from "./SettingRows.js";
+import { stepRadius } from "./settingValues.js";
+
+const PRESETS_KM = [SMALLEST_RADIUS_KM, 10, DEFAULT_RADIUS_KM, LARGEST_RADIUS_KM];
+
+export function RadiusPicker({ radiusKm, units, onChange }) {
+  function stepping(direction) {
+    const nextKm = stepRadius(radiusKm, units, direction);
+    const disabled = nextKm === radiusKm;
+    return { disabled, tone: disabled ? "outline" : "text", onPress: () => onChange(nextKm) };
+  }
+
+  return (
+    <SettingBlock>
+      <View style={styles.line}>
+        <RoundButton icon="remove" label="Smaller radius" {...stepping(-1)} />
+        <AppText testID="radius" variant="count" aria-live="polite">
+          {formatRadius(radiusKm, units)}
+        </AppText>
+        <RoundButton icon="add" label="Larger radius" {...stepping(1)} />
+      </View>
+      <SegmentPicker
+        label="Radius presets"
+        options={PRESETS_KM.map((value) => ({ value, label: formatRadius(value, units) }))}
+        value={radiusKm}
+        onChange={onChange}
+      />
+    </SettingBlock>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.tight,
+  },
+});
