@@ -1,8 +1,7 @@
 // Draws the app's icons and splash images from its mark.
-import { chromium } from "@playwright/test";
 import { brandMark } from "../src/brandMark.js";
 import { darkPalette, lightPalette } from "../src/theme.js";
-import { CHROMIUM_FLAGS, findChromium } from "../tests/browser/support/chromium.js";
+import { launchChromium } from "./support/webApp.js";
 
 const WHITE = { accent: lightPalette.prominent, text: lightPalette.prominent };
 // `share` is how much of the picture the mark fills. Android crops an adaptive icon to its middle.
@@ -26,7 +25,7 @@ function drawing({ share, palette, isOpaque }) {
     </svg></body>`;
 }
 
-const browser = await chromium.launch({ executablePath: findChromium(), args: CHROMIUM_FLAGS });
+const browser = await launchChromium();
 const page = await browser.newPage();
 for (const picture of PICTURES) {
   await page.setViewportSize({ width: picture.pixels, height: picture.pixels });

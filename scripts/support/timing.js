@@ -3,6 +3,9 @@ import { performance } from "node:perf_hooks";
 
 const WARM_UP_RUNS = 2;
 
+export const median = (values) =>
+  values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)];
+
 /** The median time of `action`, which may be async. `before` runs untimed ahead of each run. */
 export async function medianMs(action, { runs = 15, before } = {}) {
   const times = [];
@@ -12,7 +15,7 @@ export async function medianMs(action, { runs = 15, before } = {}) {
     await action(prepared);
     if (run >= 0) times.push(performance.now() - start);
   }
-  return times.sort((first, second) => first - second)[Math.floor(runs / 2)];
+  return median(times);
 }
 
 /** Prints `measured / baseline` beside its limit, and returns whether it is within it. */

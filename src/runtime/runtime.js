@@ -93,9 +93,10 @@ async function openRuntime() {
       await leaveDemo();
       await live.engine.stopSession();
       await live.logbook.clear();
-      await runtime.sessionSupport.wipe();
       await eraseSettings();
       settings.set(defaultSettings);
+      // Last, when nothing polls any more that could draw the widget again.
+      await runtime.sessionSupport.wipe();
     },
   };
   runtime.sessionSupport = attachSessionSupport(runtime);

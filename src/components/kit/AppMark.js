@@ -9,16 +9,22 @@ import { AppText } from "./AppText.js";
 
 const MARK_PT = 34;
 
-export function AppMark({ style }) {
-  const styles = useStyles(stylesFor);
+export function MarkDrawing() {
   const { accent, text } = usePalette();
   const { size, dial, aircraft, aircraftPlacement } = brandMark;
   return (
+    <Svg width={MARK_PT} height={MARK_PT} viewBox={`0 0 ${size} ${size}`} aria-hidden>
+      <Path d={dial} stroke={accent} strokeWidth={2} strokeLinecap="round" fill="none" />
+      <Path d={aircraft} transform={aircraftPlacement} fill={text} />
+    </Svg>
+  );
+}
+
+export function AppMark({ style }) {
+  const styles = useStyles(stylesFor);
+  return (
     <View style={[styles.line, style]}>
-      <Svg width={MARK_PT} height={MARK_PT} viewBox={`0 0 ${size} ${size}`} aria-hidden>
-        <Path d={dial} stroke={accent} strokeWidth={2} strokeLinecap="round" fill="none" />
-        <Path d={aircraft} transform={aircraftPlacement} fill={text} />
-      </Svg>
+      <MarkDrawing />
       <AppText variant="label" tone="accent" style={styles.name}>
         {APP_NAME}
       </AppText>
