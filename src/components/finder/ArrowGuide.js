@@ -1,15 +1,25 @@
 // Guidance with a working compass: the arrow, and how far to move the phone.
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { formatDegrees, formatLook } from "../../format.js";
-import { useStyles } from "../../hooks/usePalette.js";
+import { useStyles, useTextScale } from "../../hooks/usePalette.js";
 import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
 import { CountStrip } from "../kit/Facts.js";
 import { FinderDial } from "./FinderDial.js";
 
-// What the dial leaves on a short phone is enough for the heading, the figures and the footer.
-const OTHER_PARTS_PT = 440;
-const SMALLEST_DIAL_PT = 140;
+// The height of the heading, the figures and the footer, and how much of it grows with the text.
+const OTHER_PARTS_PT = 430;
+const OTHER_TEXT_PT = 160;
+const SMALLEST_DIAL_PT = 130;
+
+/** The dial takes the room that is left, so that nobody has to scroll with a raised arm. */
+function useDialSize() {
+  const { width, height } = useSafeAreaFrame();
+  const { top, bottom } = useSafeAreaInsets();
+  const takenPt = top + bottom + OTHER_PARTS_PT + OTHER_TEXT_PT * (useTextScale() - 1);
+  return Math.max(SMALLEST_DIAL_PT, Math.min(width - 2 * spacing.open, height - takenPt));
+}
 
 const move = (degrees, forward, backward) => ({
   label: degrees < 0 ? backward : forward,
@@ -18,12 +28,8 @@ const move = (degrees, forward, backward) => ({
 
 export function ArrowGuide({ aircraft, guidance }) {
   const styles = useStyles(stylesFor);
-  const { width, height } = useWindowDimensions();
+  const size = useDialSize();
   const { rightDeg, upDeg, arrowDeg, isOnTarget } = guidance;
-  const size = Math.max(
-    SMALLEST_DIAL_PT,
-    Math.min(width - 2 * spacing.open, height - OTHER_PARTS_PT),
-  );
   return (
     <>
       <View style={styles.middle}>
@@ -38,7 +44,7 @@ export function ArrowGuide({ aircraft, guidance }) {
             {isOnTarget ? "On target" : "Follow the arrow"}
           </AppText>
           <AppText variant="note" tone="secondaryText" isCentred>
-            {isOnTarget ? formatLook(aircraft) : "Aim the back of the phone, like a camera."}
+            {isOnTarget ? formatLook(aircraft) : "Aim the phone like a camera."}
           </AppText>
         </View>
       </View>

@@ -6,7 +6,7 @@ import { usePalette } from "../../hooks/usePalette.js";
 
 const VIEW_BOX = "-100 -100 200 200";
 const TICKS_DEG = Array.from({ length: 36 }, (_, index) => index * 10);
-const ARROW = "M0 -68 L42 52 L0 28 L-42 52 Z";
+const ARROW = "M0 -72 L35 54 L0 34 L-35 54 Z";
 
 // Only the arrow's view turns, so that neither drawing is made again for each reading.
 const Ring = memo(function Ring({ isOnTarget }) {
