@@ -28,9 +28,7 @@ async function printLog() {
   for (const { registration, typeCode, day, note } of result.spots) {
     console.log(JSON.stringify({ registration, typeCode, date: day, note }));
   }
-  if (result.ignoredColumns.length > 0) {
-    console.error(`Columns not read: ${result.ignoredColumns.join(", ")}.`);
-  }
+  if (result.unread.length > 0) console.error(`Not read: ${result.unread.join(", ")}.`);
   for (const { row, reason } of result.omissions) console.error(`Row ${row}, in part: ${reason}`);
   for (const { row, reason } of result.rejected) console.error(`Row ${row} rejected: ${reason}`);
   if (result.rejected.length > 0) process.exitCode = 1;

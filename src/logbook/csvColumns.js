@@ -24,7 +24,6 @@ const FIELD_BY_NAME = new Map(
     names.split(/\s+/).map((name, rank) => [name, { field, rank }]),
   ),
 );
-const NAMING_FIELDS = ["registration", "typeCode"];
 const LONGEST_NAME_CHARACTERS = 60;
 // A national prefix and its mark, or the hyphenless marks of the USA, Japan and Korea.
 const CIVIL_REGISTRATION =
@@ -55,11 +54,11 @@ export function columnsOf(headings) {
   return Object.fromEntries(named.map(({ field, column }) => [field, column]));
 }
 
-/** How much a row looks like the header: the number of fields that it names, or 0. */
+/** How much a row looks like the header. A title such as "Aircraft" scores less than "Reg". */
 export function headerScore(cells) {
-  const fields = Object.keys(columnsOf(cells));
-  const namesAircraft = fields.some((field) => NAMING_FIELDS.includes(field));
-  return namesAircraft && !cells.some(isCivilRegistration) ? fields.length : 0;
+  const columns = columnsOf(cells);
+  if ("registration" in columns) return Object.keys(columns).length + 1;
+  return "typeCode" in columns ? Object.keys(columns).length : 0;
 }
 
 /** As `columnsOf`. With no registration column, one headed "Aircraft" that holds them is it. */

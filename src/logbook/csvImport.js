@@ -1,19 +1,20 @@
 // Reads spots from a spotter's CSV. It writes nothing: the result is shown before it is imported.
-import { IMPORT_LIMIT_BYTES } from "../config.js";
+import { FEED_CREDIT, IMPORT_LIMIT_BYTES } from "../config.js";
 import { inBatches, stepProgress } from "./batches.js";
 import { withoutFormulaGuard } from "./csvExport.js";
 import { readTable } from "./csvTable.js";
 import { isAmbiguous, readDate, readTime } from "./dateText.js";
 import { momentOn } from "./moments.js";
 import { checkField, NAMELESS_SPOT } from "./spotRules.js";
-import { readTextFile, refusedFile } from "./textFile.js";
+import { quoted, readTextFile, refusedFile } from "./textFile.js";
 import { resolveTypes } from "./typeText.js";
 
 export const DATE_ORDERS = ["dayFirst", "monthFirst"];
 
 const NOT_KNOWN = /^([-–—?.]*|#?n\/a|na|null|none|nil|unknown|unk|tbc)$/i;
 const SUM_ROW = /^(sub|grand )?(totals?|sum|count)\b/i;
-const QUOTED_CHARACTERS = 40;
+const LONGEST_ROUTE_CHARACTERS = 40;
+const FEED_REGISTRATION = /^[A-Z0-9][A-Z0-9+. -]{1,11}$/;
 const IN_QUOTES = /^"([^"]*)"$/;
 
 // Details that a spot can do without. One that cannot be read is left out, and the spot is kept.
@@ -21,20 +22,26 @@ const DETAILS = {
   hex: (text) => (/^~?[0-9a-f]{6}$/i.test(text) ? text.toLowerCase() : null),
   callsign: (text) => (/^[\w@ .-]{1,12}$/.test(text) ? text.toUpperCase() : null),
   altitude: (text) => (/^-?\d{1,3}[ ,.]?\d{0,3}$/.test(text) ? wholeFeetOf(text) : null),
-  route: (text) => (text.length <= QUOTED_CHARACTERS ? text : null),
+  route: (text) => (text.length <= LONGEST_ROUTE_CHARACTERS ? text : null),
 };
 
 const wholeFeetOf = (text) =>
   Math.round(Number(text.replace(/[ ,.](?=\d{3})/, "").replace(",", ".")));
 
-const quoted = (text) =>
-  `“${text.length > QUOTED_CHARACTERS ? `${text.slice(0, QUOTED_CHARACTERS)}…` : text}”`;
+// The feed's registrations are freer than typed ones, and a row of our own comes back as it left.
+const isOwnExport = ({ credit }) => credit === FEED_CREDIT;
+
+function readRegistration(cells) {
+  const checked = checkField("registration", cells.registration);
+  const isFromFeed = isOwnExport(cells) && FEED_REGISTRATION.test(cells.registration ?? "");
+  return isFromFeed ? { value: cells.registration } : checked;
+}
 
 function tidyCells({ note = "", ...others }) {
   const tidy = (cell) => {
     // A quoted cell keeps its quotes when a space stands between it and the separator.
     const text = withoutFormulaGuard(cell.trim().replace(IN_QUOTES, "$1").trim());
-    return NOT_KNOWN.test(text) ? "" : text;
+    return !isOwnExport(others) && NOT_KNOWN.test(text) ? "" : text;
   };
   const cells = Object.fromEntries(
     Object.entries(others).map(([name, cell]) => [name, tidy(cell)]),
@@ -52,7 +59,7 @@ function provenDateOrder(dates) {
 /** `{ spot, omissions }`, or `{ reason }` for a row that makes no spot. */
 function readRecord({ cells, date, problem }, dateOrder, typeCodes) {
   if (problem) return { reason: problem };
-  const registration = checkField("registration", cells.registration);
+  const registration = readRegistration(cells);
   if (registration.error) return { reason: `${quoted(cells.registration)}: ${registration.error}` };
   const note = checkField("note", cells.note);
   if (note.error) return { reason: note.error };
@@ -91,15 +98,15 @@ async function readRecords(records, now, onProgress) {
     const cells = tidyCells(fields);
     const isSum = SUM_ROW.test(cells.registration || cells.date || cells.typeCode || "");
     const date = cells.date ? readDate(cells.date, thisYear) : null;
-    if (!isSum) read.push({ row, cells, problem, date });
+    if (!isSum || isOwnExport(cells)) read.push({ row, cells, problem, date });
   };
   await inBatches(records, (batch) => batch.forEach(readOne), onProgress);
   return read;
 }
 
 /**
- * Reads `file`, a `{ size, readBytes() }`. Resolves to `{ spots, rejected, omissions,
- * ignoredColumns }`, the middle two as `[{ row, reason }]`. Where day and month cannot be told
+ * Reads `file`, a `{ size, readBytes() }`. Resolves to `{ spots, rejected, omissions, unread }`:
+ * the middle two as `[{ row, reason }]`, the last as phrases. Where day and month cannot be told
  * apart it resolves to `{ question: { row, text, dayFirst, monthFirst } }`: ask, and read again
  * with one of DATE_ORDERS as `dateOrder`.
  */
@@ -121,7 +128,7 @@ export async function readSpotFile(file, { reference, now, dateOrder, onProgress
 
   const typeTexts = new Set(records.map(({ cells }) => cells.typeCode).filter(Boolean));
   const typeCodes = await resolveTypes([...typeTexts], reference);
-  const result = { spots: [], rejected: [], omissions: [], ignoredColumns: table.ignoredColumns };
+  const result = { spots: [], rejected: [], omissions: [], unread: table.unread };
   const sortOut = ({ row, ...record }) => {
     const { spot, omissions, reason } = readRecord(record, order, typeCodes);
     if (!spot) return void result.rejected.push({ row, reason });

@@ -2,7 +2,7 @@
 import Papa from "papaparse";
 import { formatCount } from "../format.js";
 import { assignColumns, headerScore, isCivilRegistration } from "./csvColumns.js";
-import { refusedFile } from "./textFile.js";
+import { quoted, refusedFile } from "./textFile.js";
 
 export const IMPORT_LIMIT_ROWS = 200_000;
 
@@ -20,7 +20,9 @@ function findHeader(text) {
   let best = { score: 0 };
   for (const delimiter of SEPARATORS) {
     const { data } = Papa.parse(opening, { delimiter, newline: "\n", preview: HEADER_SEARCH_ROWS });
-    data.forEach((headings, index) => {
+    // Whatever stands above the header is passed over, so the header cannot be below a spot.
+    const firstSpot = data.findIndex((cells) => cells.some(isCivilRegistration));
+    (firstSpot < 0 ? data : data.slice(0, firstSpot)).forEach((headings, index) => {
       const score = headerScore(headings);
       if (score > best.score) best = { score, delimiter, headings, row: index + 1 };
     });
@@ -80,15 +82,18 @@ function readHeadedTable(text, { delimiter, headings, row: headerRow }) {
     }
     return { row, fields, problem: "It has more cells than the header has columns." };
   });
-  const ignoredColumns = headings
-    .map((heading, column) => ({ column, name: heading.trim() || `column ${column + 1}` }))
+  const unread = headings
+    .map((heading, column) => ({ column, name: isFilled(heading) ? quoted(heading) : column + 1 }))
     .filter(({ column }) => !taken.some(([, used]) => used === column))
     .filter(({ column }) => body.some(({ cells }) => isFilled(cells[column] ?? "")))
-    .map(({ name }) => name);
-  return { records, ignoredColumns };
+    .map(({ name }) => `column ${name}`);
+  return { records, unread };
 }
 
-const isPhrase = (text) => /\S\s+\S/.test(text) && /[a-z]/.test(text) && /[A-Z]|\w{6}/.test(text);
+// "My log 2024" is a title, and "G Xlea" a registration typed on a phone.
+const isTitle = (text) =>
+  /^(sep=|spots|planes|sightings)$/i.test(text) ||
+  (/\S\s+\S/.test(text) && /[A-Z][a-z]|\b[a-z]{6}/.test(text) && !/^\w \w{4}$/.test(text));
 
 /** With no header, only registrations are safe to read: one a line, or several civil ones. */
 function readBareList(text) {
@@ -96,10 +101,10 @@ function readBareList(text) {
     row,
     cells: cells.filter(isFilled),
   }));
-  const start = lines.findIndex(
-    ({ cells }) => cells.some(isCivilRegistration) || !isPhrase(cells.join(" ")),
-  );
-  const list = start < 0 ? lines : lines.slice(start);
+  const start = lines
+    .slice(0, HEADER_SEARCH_ROWS)
+    .findIndex(({ cells }) => cells.some(isCivilRegistration) || !isTitle(cells.join(" ").trim()));
+  const list = lines.slice(Math.max(0, start));
   const tableRow = list.find(({ cells }) => cells.length > 1 && !cells.every(isCivilRegistration));
   if (tableRow) {
     throw refusedFile(
@@ -109,10 +114,11 @@ function readBareList(text) {
   const records = list.flatMap(({ row, cells }) =>
     cells.map((registration) => ({ row, fields: { registration } })),
   );
-  return { records, ignoredColumns: [] };
+  const titles = lines.slice(0, Math.max(0, start));
+  return { records, unread: titles.map(({ cells }) => `the title ${quoted(cells.join())}`) };
 }
 
-/** `{ records: [{ row, fields, problem }], ignoredColumns }`, where `fields` holds cells as text. */
+/** `{ records: [{ row, fields, problem }], unread }`, where `fields` holds cells as text. */
 export function readTable(rawText) {
   const text = rawText.replace(/\r+\n?/g, "\n");
   const header = findHeader(text);

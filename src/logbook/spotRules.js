@@ -5,8 +5,9 @@ import { isAmbiguous, readDate, readTime } from "./dateText.js";
 import { LogbookError } from "./logbookError.js";
 import { momentAt, momentOn } from "./moments.js";
 
-// Military serials hold more than letters and digits: 54+01, T.23-01. Seven letters running are a word.
-const REGISTRATION = /^(?=.{2,12}$)(?!.*[A-Z]{7})[A-Z0-9]+([-+./ ][A-Z0-9]+)*$/;
+// Military serials hold more than letters and digits: 54+01, T.23-01.
+// Seven letters running are a word, and "G-XLEA A388" is two things.
+const REGISTRATION = /^(?=.{2,12}$)(?!.*([A-Z]{7}|\S{4} ))[A-Z0-9]+([-+./ ][A-Z0-9]+)*$/;
 export const TYPE_CODE = /^[A-Z0-9]{2,4}$/;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]/gu;

@@ -3,7 +3,18 @@ import { LogbookError } from "./logbookError.js";
 
 export const MEGABYTE = 1024 * 1024;
 
+const QUOTED_CHARACTERS = 40;
+
 export const refusedFile = (message, cause) => new LogbookError("refusedFile", message, cause);
+
+/** A cell as a message shows it: short, and on one line. */
+export function quoted(text) {
+  const opening = text
+    .slice(0, QUOTED_CHARACTERS)
+    .replace(/[\s\p{Cc}]+/gu, " ")
+    .trim();
+  return `“${opening}${text.length > QUOTED_CHARACTERS ? "…" : ""}”`;
+}
 
 const notText = (cause) =>
   refusedFile(

@@ -1,5 +1,6 @@
 // A logbook on real SQLite with a clock that tests move, and what tests put in it.
 import { openNodeDatabase } from "../../scripts/support/nodeDatabase.js";
+import { readSpotFile } from "../../src/logbook/csvImport.js";
 import { openLogbook } from "../../src/logbook/logbook.js";
 import { SESSION_LENGTH_MS } from "../../src/config.js";
 
@@ -49,3 +50,38 @@ export const smallReference = {
   typeCodesFor: async (names) =>
     new Map(TYPES.filter(({ name }) => names.includes(name)).map(({ name, code }) => [name, code])),
 };
+
+export function fileOf(content) {
+  const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content;
+  return { size: bytes.length, readBytes: async () => bytes };
+}
+
+export const readCsv = (content, options) =>
+  readSpotFile(fileOf(content), { reference: smallReference, now: NOON, ...options });
+
+export const importCsv = async (logbook, content) =>
+  logbook.transfer.importSpots((await readCsv(content)).spots);
+
+/** Every row of every table, to show that a failure has changed nothing. */
+export async function dumpTables(database) {
+  const tables = await database.getAllAsync("SELECT name FROM sqlite_master WHERE type = 'table'");
+  const rows = tables.map(async ({ name }) => [
+    name,
+    await database.getAllAsync(`SELECT * FROM ${name}`),
+  ]);
+  return Object.fromEntries(await Promise.all(rows));
+}
+
+/** A session with a detection and its spot, a typed spot, a nudge and a followed airline. */
+export async function fillLogbook(logbook) {
+  const session = await startSession(logbook);
+  await logbook.detections.record(session.id, [{ ...sighting(), seenAt: NOON }]);
+  await logbook.nudges.claim(session.id, [{ hex: "40688b", reason: "heavy" }], NOON);
+  const { spot } = await logbook.spots.mark(sighting());
+  await logbook.spots.add({ registration: "EI-DCL", typeCode: "B738", date: "2019-08-01" });
+  await logbook.airlines.follow({ icao: "BAW", name: "British Airways" });
+  return { session, spot };
+}
+
+export const manyRows = (count) =>
+  `Reg,Type,Date\n${Array.from({ length: count }, (_, index) => `N${index + 100},B738,2024-01-01\n`).join("")}`;
