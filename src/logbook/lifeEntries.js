@@ -11,6 +11,8 @@ const INDEXED_ORDERS = {
   mostSeen: { columns: ["count", "key"], direction: "DESC", beyond: "<" },
   name: { columns: ["key"], direction: "ASC", beyond: ">" },
 };
+// Up to this many matches are fetched and sorted. More are met soon enough by walking the list.
+const FEW_TAILS = 500;
 // A type that the reference data does not rank is rarer than any that it does.
 const UNRANKED = Number.MAX_SAFE_INTEGER;
 
@@ -49,23 +51,31 @@ const TYPE_ORDERS = {
 };
 
 /** Every word must occur in the code or the name: "boeing 738" and "a380" both find their type. */
-function searchCondition(kind, search, types) {
-  if (kind === "tail") return ["instr(entry.key, ?)", tailKeyOf(search)];
+function findTypes(search, types) {
   const words = search.split(/\s+/).map(tailKeyOf).filter(Boolean);
-  const found = types.filter(({ code, name }) => {
+  const isFound = ({ code, name }) => {
     const text = `${code} ${tailKeyOf(name)}`;
     return words.every((word) => text.includes(word));
-  });
-  return [
-    "entry.key IN (SELECT value FROM json_each(?))",
-    JSON.stringify(found.map(({ code }) => code)),
-  ];
+  };
+  return types.filter(isFound).map(({ code }) => code);
 }
 
-function queryInIndexOrder({ columns, direction, beyond }, conditions, after) {
+/** The keys of the tails that hold `search`, or null if they are many. */
+async function findFewTails(database, search) {
+  const { found } = await database.getFirstAsync(
+    `SELECT json_group_array(key) AS found
+     FROM (SELECT key FROM tailEndings WHERE ending >= ? AND ending < ? LIMIT ?)`,
+    [tailKeyOf(search), `${tailKeyOf(search)}\uFFFF`, FEW_TAILS + 1],
+  );
+  const keys = JSON.parse(found);
+  return keys.length > FEW_TAILS ? null : keys;
+}
+
+function queryInIndexOrder({ columns, direction, beyond }, conditions, after, isFew) {
   const position = `(${columns.join()}) ${beyond} (${columns.map(() => "?").join()})`;
   const { where, values } = allOf([...conditions, after && [position, ...after]]);
-  const order = columns.map((column) => `${column} ${direction}`).join();
+  // A plus sign keeps SQLite from walking the order's index in search of a few keys.
+  const order = columns.map((column) => `${isFew ? "+" : ""}${column} ${direction}`).join();
   return {
     sql: `SELECT ${ENTRY_COLUMNS} FROM lifeEntries AS entry WHERE ${where} ORDER BY ${order}`,
     values,
@@ -105,15 +115,21 @@ export async function readEntryPage(queue, request) {
   const isInTypeOrder = sort === "rarest" || (sort === "name" && kind === "type");
   const needsTypes = isInTypeOrder || (isSearching && kind === "type");
   const types = needsTypes ? await describeTypesHeld(queue, reference) : [];
+  const findKeys = () =>
+    kind === "type"
+      ? findTypes(search, types)
+      : queue.read((database) => findFewTails(database, search));
+  const keys = isSearching ? await findKeys() : null;
   const conditions = [
     ["entry.kind = ?", kind],
     typeCode !== null && ["entry.typeCode = ?", typeCode],
     airlineCode !== null && ["entry.airlineCode = ?", airlineCode],
-    isSearching && searchCondition(kind, search, types),
+    keys && ["entry.key IN (SELECT value FROM json_each(?))", JSON.stringify(keys)],
+    isSearching && !keys && ["instr(entry.key, ?)", tailKeyOf(search)],
   ];
   const { sql, values, toCursor } = isInTypeOrder
     ? queryInTypeOrder(TYPE_ORDERS[sort], types, conditions, after)
-    : queryInIndexOrder(INDEXED_ORDERS[sort], conditions, after);
+    : queryInIndexOrder(INDEXED_ORDERS[sort], conditions, after, keys !== null);
   const rows = await queue.read((database) =>
     database.getAllAsync(`${sql} LIMIT ?`, [...values, limit + 1]),
   );

@@ -81,6 +81,12 @@ CREATE INDEX entriesByCount ON lifeEntries (kind, count, key);
 CREATE INDEX entriesByType ON lifeEntries (kind, typeCode, key);
 CREATE INDEX entriesByAirline ON lifeEntries (kind, airlineCode, key);
 
+CREATE TABLE tailEndings (
+  ending TEXT NOT NULL,
+  key TEXT NOT NULL,
+  PRIMARY KEY (ending, key)
+) WITHOUT ROWID;
+
 CREATE TABLE tallies (
   name TEXT NOT NULL,
   key TEXT NOT NULL,
@@ -182,6 +188,17 @@ const TAIL_FACTS = [
   latestOfTail("airlineCode", "spotsByTailWithAirline"),
 ].join(", ");
 
+// Any part of a registration is the start of one of its endings, so an index of them finds it.
+const endingsOf = (row) => `SELECT substr(${row}.key, value) AS ending, ${row}.key
+  FROM json_each('[1,2,3,4,5,6,7,8,9,10,11,12]') WHERE value <= length(${row}.key)`;
+
+const ENDING_TRIGGERS = `
+CREATE TRIGGER endingsOnInsert AFTER INSERT ON lifeEntries WHEN new.kind = 'tail'
+  BEGIN INSERT INTO tailEndings ${endingsOf("new")}; END;
+CREATE TRIGGER endingsOnDelete AFTER DELETE ON lifeEntries WHEN old.kind = 'tail'
+  BEGIN DELETE FROM tailEndings
+    WHERE key = old.key AND ending IN (SELECT ending FROM (${endingsOf("old")})); END;`;
+
 /** Entry N takes a logbook from version N to N + 1. A released entry never changes. */
 export const MIGRATIONS = [
   [
@@ -191,6 +208,7 @@ export const MIGRATIONS = [
     ...logTallies("spots"),
     ...logTallies("detections"),
     ...ENTRY_TALLIES,
+    ENDING_TRIGGERS,
     lifeEntryTriggers("tail", "tailKey", TAIL_FACTS),
     lifeEntryTriggers("type", "typeCode", "typeCode, typeCode, ''"),
   ].join("\n"),

@@ -1,5 +1,13 @@
 // Reading the life list: search, orders, groups, growth and "seen before".
-import { NOON, openTestLogbook, readAll, sighting, smallReference } from "./support.js";
+import {
+  importCsv,
+  manyRows,
+  NOON,
+  openTestLogbook,
+  readAll,
+  sighting,
+  smallReference,
+} from "./support.js";
 
 let logbook;
 beforeAll(async () => {
@@ -44,6 +52,16 @@ test.each([
   [{ kind: "tail", airlineCode: "", search: "4" }, "MH434 N12345"],
 ])("entries for %j", async (request, expected) => {
   expect(await labels(request)).toBe(expected);
+});
+
+test("a search finds the same tails whether few or many match", async () => {
+  const { logbook: large } = await openTestLogbook();
+  await importCsv(large, manyRows(2000));
+  const keys = Array.from({ length: 2000 }, (_, index) => `N${index + 100}`).sort();
+  for (const search of ["1", "11"]) {
+    const found = await readAll(large.life.entries, { kind: "tail", sort: "name", search });
+    expect(found.map(({ key }) => key)).toEqual(keys.filter((key) => key.includes(search)));
+  }
 });
 
 test("a type knows its tails, and tails group by airline", async () => {

@@ -93,6 +93,13 @@ async function expectRecount(logbook, sort) {
     const entries = await readAll(logbook.life.entries, request);
     expect(sorted(entries, "key")).toMatchObject(sorted(expected, "key"));
   }
+  const found = await readAll(logbook.life.entries, { kind: "tail", search: "l", sort, limit: 1 });
+  expect(sorted(found, "key")).toMatchObject(
+    sorted(
+      tails.filter(({ key }) => key.includes("L")),
+      "key",
+    ),
+  );
   expect(await logbook.life.counts()).toMatchObject({
     tails: tails.length,
     types: types.length,
