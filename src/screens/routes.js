@@ -4,15 +4,29 @@ import { AirlinesScreen } from "./AirlinesScreen.js";
 import { CreditsScreen } from "./CreditsScreen.js";
 import { DiagnosticsScreen } from "./DiagnosticsScreen.js";
 import { FinderScreen } from "./FinderScreen.js";
+import { LifeEntryScreen } from "./LifeEntryScreen.js";
+import { LifeListScreen } from "./LifeListScreen.js";
 import { LocationScreen } from "./LocationScreen.js";
+import { LogbookScreen } from "./LogbookScreen.js";
 import { OnboardingScreen } from "./OnboardingScreen.js";
 import { RecapScreen } from "./RecapScreen.js";
 import { SessionsScreen } from "./SessionsScreen.js";
 import { SettingsScreen } from "./SettingsScreen.js";
 import { SkyScreen } from "./SkyScreen.js";
+import { SpotScreen } from "./SpotScreen.js";
 
 export const tabRoutes = [
   { name: "Sky", component: SkyScreen, options: { title: "Sky", icon: "airplane-outline" } },
+  {
+    name: "Logbook",
+    component: LogbookScreen,
+    options: { title: "Logbook", icon: "book-outline" },
+  },
+  {
+    name: "LifeList",
+    component: LifeListScreen,
+    options: { title: "Life List", icon: "albums-outline" },
+  },
   {
     name: "Sessions",
     component: SessionsScreen,
@@ -27,6 +41,8 @@ export const sharedRoutes = [{ name: "Location", component: LocationScreen }];
 
 export const stackRoutes = [
   { name: "Aircraft", component: AircraftScreen },
+  { name: "LifeEntry", component: LifeEntryScreen },
+  { name: "Spot", component: SpotScreen },
   { name: "Settings", component: SettingsScreen },
   { name: "Airlines", component: AirlinesScreen },
   { name: "Diagnostics", component: DiagnosticsScreen },

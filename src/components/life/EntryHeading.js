@@ -1,0 +1,50 @@
+// The top of a life entry: what it is, when it was first seen, and how often since.
+import { countOf, joinFacts } from "../../format.js";
+import { useNamesOf } from "../../hooks/useNames.js";
+import { CountStrip, FactLine } from "../kit/Facts.js";
+import { PageHeading } from "../kit/Headings.js";
+import { LoadingBlocks, ReadFailure } from "../kit/Notices.js";
+import { formatDay, typeWords } from "../logbook/logWords.js";
+import { EntryLink } from "./EntryLink.js";
+import { firstSeenWords } from "./lifeWords.js";
+
+/** `query` comes from `useLifeEntry`. */
+export function EntryHeading({ query }) {
+  const entry = query.data;
+  const names = useNamesOf(entry);
+  if (query.error) return <ReadFailure what="This entry" query={query} />;
+  if (query.isPending) return <LoadingBlocks count={2} />;
+  if (!entry) return null;
+
+  const { kind, key, label, count, tailCount, firstDay, typeCode, airlineCode } = entry;
+  if (kind === "type") {
+    return (
+      <>
+        <PageHeading
+          label={joinFacts("Type", key)}
+          title={names.type(key)}
+          explanation={`${firstSeenWords(firstDay)}.`}
+        />
+        <CountStrip
+          counts={[
+            { label: "Spots", value: count },
+            { label: "Tails", value: tailCount },
+          ]}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <PageHeading
+        variant="statement"
+        label={names.airline(airlineCode) ?? "Tail"}
+        title={label}
+        explanation={typeWords(typeCode, names)}
+      />
+      <FactLine label="First seen" value={formatDay(firstDay)} />
+      <FactLine label="Seen" value={countOf(count, "time")} />
+      <EntryLink kind="type" entryKey={typeCode} />
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+// Choosing the type or airline to filter by, from those that the log holds.
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState } from "react";
+import { Modal, StyleSheet, View } from "react-native";
+import { useLogChoices } from "../../hooks/useLog.js";
+import { useNames } from "../../hooks/useNames.js";
+import { matchesWords } from "../../reference/matchesWords.js";
+import { spacing } from "../../theme.js";
+import { PageHeading } from "../kit/Headings.js";
+import { LoadingBlocks, Notice, ReadFailure } from "../kit/Notices.js";
+import { Page } from "../kit/Page.js";
+import { OptionRow } from "./OptionRow.js";
+import { SearchField } from "./SearchField.js";
+
+const keyOf = ({ code }) => code ?? "any";
+
+/** `facet` is "type" or "airline". Choosing null takes the filter off. */
+export function CodeChooser({ log, facet, value, onChoose, onClose }) {
+  const [search, setSearch] = useState("");
+  const query = useLogChoices(log);
+  const choices = query.data?.[`${facet}s`];
+  const names = useNames(
+    useMemo(
+      () => (choices ?? []).map(({ code }) => ({ [`${facet}Code`]: code })),
+      [choices, facet],
+    ),
+  );
+  const found = (choices ?? [])
+    .map((choice) => ({ ...choice, name: names[facet](choice.code) }))
+    .filter(({ code, name }) => matchesWords(search, code, name));
+  const title = `Filter by ${facet}`;
+
+  function renderItem({ item: { code, name, count } }) {
+    return (
+      <OptionRow
+        label={name}
+        detail={code !== name && code}
+        count={count}
+        isChosen={code === value}
+        onPress={() => onChoose(code)}
+      />
+    );
+  }
+
+  function listEnd() {
+    if (query.error) return <ReadFailure what="The logbook" query={query} />;
+    if (!choices) return <LoadingBlocks />;
+    if (found.length > 0) return null;
+    return (
+      <Notice
+        headline={`No such ${facet} here`}
+        explanation={`Only the ${facet}s among your ${log} are listed.`}
+      />
+    );
+  }
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* It covers the tab bar, so the page must keep clear of the home bar itself. */}
+      <BottomTabBarHeightContext value={undefined}>
+        <Page isBare>
+          <View style={styles.gutter}>
+            <PageHeading title={title} variant="heading" />
+            <SearchField
+              label={`Search ${facet}s`}
+              value={search}
+              onChangeText={setSearch}
+              onCancel={onClose}
+            />
+          </View>
+          <View role="radiogroup" aria-label={title} style={styles.options}>
+            <FlashList
+              data={search ? found : [{ code: null, name: `Any ${facet}` }, ...found]}
+              renderItem={renderItem}
+              keyExtractor={keyOf}
+              ListFooterComponent={listEnd()}
+              maintainVisibleContentPosition={{ disabled: true }}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.gutter}
+            />
+          </View>
+        </Page>
+      </BottomTabBarHeightContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.tight },
+  options: { flex: 1 },
+});

@@ -1,0 +1,52 @@
+// Typing in a spot that the feed missed.
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useToday } from "../../hooks/useLog.js";
+import { useRuntime, useWorld } from "../../hooks/useRuntime.js";
+import { useSpotForm } from "../../hooks/useSpotForm.js";
+import { useSpotting } from "../../hooks/useSpotting.js";
+import { checkTypedSpot } from "../../logbook/spotRules.js";
+import { spacing } from "../../theme.js";
+import { Button } from "../kit/Button.js";
+import { PageHeading } from "../kit/Headings.js";
+import { Page } from "../kit/Page.js";
+import { MomentFields } from "./MomentFields.js";
+import { NoteField, RegistrationField, TypeField } from "./SpotFields.js";
+import { TypeSuggestions } from "./TypeSuggestions.js";
+
+export function TypedSpotForm() {
+  const { clock } = useRuntime();
+  const { logbook } = useWorld();
+  const { saveSpot } = useSpotting();
+  const [date] = useState(useToday());
+  const { form, isSaving, submit } = useSpotForm({
+    values: { registration: "", typeCode: "", date, time: "", note: "" },
+    check: (typed) => checkTypedSpot(typed, clock.now()),
+    save: (typed) => saveSpot(() => logbook.spots.add(typed)),
+  });
+
+  return (
+    <Page
+      hasBack
+      footer={
+        <>
+          <TypeSuggestions form={form} />
+          <Button kind="filled" label="Save spot" disabled={isSaving} onPress={submit} />
+        </>
+      }
+    >
+      <PageHeading
+        title="Type in a spot"
+        explanation="For one that the feed missed. A registration or a type is enough."
+      />
+      <View style={styles.fields}>
+        <RegistrationField form={form} />
+        <TypeField form={form} next="date" />
+        <MomentFields form={form} />
+        <NoteField form={form} />
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: spacing.gutter } });

@@ -1,0 +1,106 @@
+// One life entry: a tail's spots, a type's spots and tails, or an airline's tails.
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { SegmentPicker } from "../components/kit/Choices.js";
+import { PageHeading } from "../components/kit/Headings.js";
+import { Notice } from "../components/kit/Notices.js";
+import { Page } from "../components/kit/Page.js";
+import { EntryHeading } from "../components/life/EntryHeading.js";
+import { LifeRows } from "../components/life/LifeRows.js";
+import { airlineGroupName } from "../components/life/lifeWords.js";
+import { LogList } from "../components/logbook/LogList.js";
+import { useLifeEntry, useLifePages } from "../hooks/useLife.js";
+import { useLogPages } from "../hooks/useLog.js";
+import { useNamesOf } from "../hooks/useNames.js";
+import { spacing } from "../theme.js";
+
+const TYPE_VIEWS = [
+  { value: "spots", label: "Spots" },
+  { value: "tails", label: "Tails" },
+];
+
+function SpotsOf({ filters, entry, header }) {
+  return (
+    <LogList
+      pages={useLogPages("spots", filters)}
+      firstSpotId={entry?.firstSpotId}
+      header={header}
+      empty={
+        <Notice
+          headline="No longer on your life list"
+          explanation="Its last spot was deleted or corrected. Spot it again to bring it back."
+        />
+      }
+    />
+  );
+}
+
+function TailsOf({ codes, header }) {
+  return (
+    <LifeRows
+      pages={useLifePages({ kind: "tail", sort: "name", ...codes })}
+      header={header}
+      empty={
+        <Notice
+          headline="No tails here"
+          explanation="A spot adds a tail only if it has a registration."
+        />
+      }
+    />
+  );
+}
+
+function AirlineTails({ airlineCode }) {
+  const names = useNamesOf({ airlineCode });
+  const header = (
+    <PageHeading
+      label="Tails by airline"
+      title={airlineGroupName(names.airline(airlineCode))}
+      explanation={
+        airlineCode
+          ? "Each tail stands under the airline that you last saw it fly for."
+          : "Private and military aircraft, and spots that were typed in or imported with no flight."
+      }
+    />
+  );
+  return <TailsOf codes={{ airlineCode }} header={header} />;
+}
+
+function TailOrType({ kind, entryKey }) {
+  const [view, setView] = useState("spots");
+  const query = useLifeEntry(kind, entryKey);
+  const header = (
+    <>
+      <EntryHeading query={query} />
+      {kind === "type" && query.data && (
+        <SegmentPicker
+          label="List"
+          options={TYPE_VIEWS}
+          value={view}
+          onChange={setView}
+          style={styles.views}
+        />
+      )}
+    </>
+  );
+  if (view === "tails") return <TailsOf codes={{ typeCode: entryKey }} header={header} />;
+  const filters = kind === "tail" ? { tailKey: entryKey } : { typeCode: entryKey };
+  return <SpotsOf filters={filters} entry={query.data} header={header} />;
+}
+
+export function LifeEntryScreen({ route }) {
+  const { kind, key } = route.params;
+  return (
+    <Page hasBack isBare>
+      {kind === "airline" ? (
+        <AirlineTails airlineCode={key} />
+      ) : (
+        <TailOrType kind={kind} entryKey={key} />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { marginTop: spacing.base, marginBottom: spacing.tight },
+});

@@ -1,0 +1,28 @@
+// Spot: one spot to read and correct or, with no `spotId`, a new one to type in.
+import { LoadingBlocks, Notice, ReadFailure } from "../components/kit/Notices.js";
+import { Page } from "../components/kit/Page.js";
+import { SpotEditor } from "../components/logbook/SpotEditor.js";
+import { TypedSpotForm } from "../components/logbook/TypedSpotForm.js";
+import { useSpot } from "../hooks/useLog.js";
+
+function SavedSpot({ spotId }) {
+  const query = useSpot(spotId);
+  if (query.data) return <SpotEditor spot={query.data} />;
+  return (
+    <Page hasBack>
+      {query.isPending && <LoadingBlocks />}
+      {query.isError && <ReadFailure what="This spot" query={query} />}
+      {query.isSuccess && (
+        <Notice
+          headline="This spot has been deleted"
+          explanation="Go back to see your other spots."
+        />
+      )}
+    </Page>
+  );
+}
+
+export function SpotScreen({ route }) {
+  const spotId = route.params?.spotId;
+  return spotId ? <SavedSpot key={spotId} spotId={spotId} /> : <TypedSpotForm />;
+}
