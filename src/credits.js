@@ -38,7 +38,7 @@ export const BUNDLED_SOURCES = [
         name: "Mictronics aircraft database",
         url: "https://github.com/Mictronics/aircraft-database",
         sentence:
-          "Airframe counts. With the FAA's operation counts for fiscal 2024, they give our estimate of how common each type is.",
+          "Contains airframe counts from this database. With the FAA's operation counts for fiscal 2024, they give our estimate of how common each type is.",
         licence: ODC_BY,
       },
       {

@@ -68,7 +68,7 @@ export function LocationScreen({ navigation, route }) {
     attempt("Location could not be asked for", async () => {
       if (await locateByDevice()) return leave();
       setRefusal("denied");
-      showToast({ title: "Location is not allowed", tone: "danger" });
+      showToast({ title: "The phone refused to give its location", tone: "danger" });
     });
 
   const saveButton = (

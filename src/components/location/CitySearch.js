@@ -21,14 +21,14 @@ function AirportRow({ airport, onChoose }) {
   const town = region ? `${city}, ${region}` : city;
   return (
     <Tappable
-      label={[town, name, country, code].join(", ")}
+      label={[name, town, country, code].join(", ")}
       onPress={() => onChoose(placeOf(airport))}
       style={styles.row}
     >
       <View style={styles.words}>
-        <AppText variant="bodyStrong">{town}</AppText>
+        <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="small" tone="secondaryText">
-          {joinFacts(name, country)}
+          {joinFacts(town, country)}
         </AppText>
       </View>
       <AppText variant="figureMedium" tone="accent">
@@ -86,7 +86,7 @@ export function CitySearch({ control, onChoose, onUseCoordinates }) {
       <Field
         label="City or airport"
         placeholder="London, Heathrow or LHR"
-        hint="You will stand at its airport. Coordinates give truer directions."
+        hint={field.value ? null : "Directions are measured from the airport you choose."}
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
