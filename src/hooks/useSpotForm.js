@@ -21,7 +21,7 @@ export function useSpotForm({ values, check, save }) {
       return errors ? { values: {}, errors: toFieldErrors(errors) } : { values: typed, errors: {} };
     },
   });
-  const { isDirty } = form.formState;
+  const { isDirty, isSubmitted } = form.formState;
   const guard = useDiscardGuard(isDirty);
   const saving = useMutation({
     mutationFn: save,
@@ -29,8 +29,14 @@ export function useSpotForm({ values, check, save }) {
     onSuccess: (saved) => saved && guard.leave(),
   });
 
+  /** Sets a field as if it had been typed in. */
+  function fill(name, text) {
+    form.setValue(name, text, { shouldDirty: true });
+    if (isSubmitted) form.trigger();
+  }
+
   return {
-    form,
+    form: { control: form.control, setFocus: form.setFocus, fill },
     guard,
     isDirty,
     // It stays so while the screen slides away, or a second tap would save a second spot.

@@ -42,7 +42,7 @@ export function LogbookScreen({ navigation }) {
       />
       <View style={styles.summary}>
         <AppText variant="explanation" tone="secondaryText">
-          {total === undefined ? "" : `${countOf(total, NOUNS[log])} in all`}
+          {total ? `${countOf(total, NOUNS[log])} in all` : null}
         </AppText>
         <Button
           kind="plain"

@@ -1,5 +1,5 @@
 // The top of a life entry: what it is, when it was first seen, and how often since.
-import { countOf, joinFacts } from "../../format.js";
+import { formatCount, joinFacts } from "../../format.js";
 import { useNamesOf } from "../../hooks/useNames.js";
 import { CountStrip, FactLine } from "../kit/Facts.js";
 import { PageHeading } from "../kit/Headings.js";
@@ -43,7 +43,7 @@ export function EntryHeading({ query }) {
         explanation={typeWords(typeCode, names)}
       />
       <FactLine label="First seen" value={formatDay(firstDay)} />
-      <FactLine label="Seen" value={countOf(count, "time")} />
+      <FactLine label="Spots" value={formatCount(count)} isMeasured />
       <EntryLink kind="type" entryKey={typeCode} />
     </>
   );

@@ -23,6 +23,14 @@ export function DateChooser({ log, value, onChoose, onClose }) {
   const [tapped, setTapped] = useState(null);
   const range = tapped ?? (value?.preset || value?.year ? null : value);
   const years = data?.years.map(({ year }) => wholeYear(year)) ?? [];
+  const chipOf = (dates) => (
+    <FilterChip
+      key={labelOf(dates)}
+      label={labelOf(dates)}
+      isOn={!range && labelOf(dates) === labelOf(value)}
+      onPress={() => onChoose(dates)}
+    />
+  );
 
   return (
     <Sheet label="Filter by date" onClose={onClose}>
@@ -30,17 +38,7 @@ export function DateChooser({ log, value, onChoose, onClose }) {
         <AppText role="heading" variant="label" tone="accent">
           Filter by date
         </AppText>
-        <ChipGroup>
-          {[null, ...PRESETS, ...years].map((dates) => (
-            <FilterChip
-              key={labelOf(dates)}
-              label={labelOf(dates)}
-              isOn={!range && labelOf(dates) === labelOf(value)}
-              onPress={() => onChoose(dates)}
-            />
-          ))}
-        </ChipGroup>
-        {error && <Caution message={`The years could not be listed. ${error.message}`} />}
+        <ChipGroup>{[null, ...PRESETS].map(chipOf)}</ChipGroup>
         <MonthCalendar
           range={range}
           today={today}
@@ -52,6 +50,8 @@ export function DateChooser({ log, value, onChoose, onClose }) {
           disabled={!range}
           onPress={() => onChoose(range)}
         />
+        <ChipGroup>{years.map(chipOf)}</ChipGroup>
+        {error && <Caution message={`The years could not be listed. ${error.message}`} />}
       </View>
     </Sheet>
   );

@@ -60,7 +60,7 @@ export const DetectionCard = memo(function DetectionCard({ detection, names, sty
             </AppText>
           </View>
         ) : (
-          <ConfirmButton detection={detection} />
+          <ConfirmButton key={detection.id} detection={detection} />
         )}
       </View>
     </Panel>

@@ -23,13 +23,11 @@ export function MomentFields({ form }) {
   const today = useToday();
   const isStacked = useIsLargeText();
   const [isPicking, setIsPicking] = useState(false);
-  const fill = (name, text) =>
-    form.setValue(name, text, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
 
   function fillInNow() {
     const moment = momentAt(clock.now());
-    fill("date", moment.day);
-    fill("time", timeOfDay(moment).slice(0, "14:05".length));
+    form.fill("date", moment.day);
+    form.fill("time", timeOfDay(moment).slice(0, "14:05".length));
   }
 
   function openCalendar() {
@@ -38,7 +36,7 @@ export function MomentFields({ form }) {
   }
 
   function pick(day) {
-    fill("date", day);
+    form.fill("date", day);
     setIsPicking(false);
   }
 

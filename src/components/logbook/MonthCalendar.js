@@ -129,6 +129,6 @@ const stylesFor = (palette) => ({
     borderColor: "transparent",
   },
   today: { borderColor: palette.outline },
-  inRange: { backgroundColor: palette.accentTint },
+  inRange: { backgroundColor: palette.pressed, borderColor: palette.hairline },
   edge: { backgroundColor: palette.accent, borderColor: palette.accent },
 });

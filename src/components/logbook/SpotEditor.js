@@ -12,7 +12,7 @@ import { FeedCredit } from "./FeedCredit.js";
 import { loggedName, momentWords, typeWords } from "./logWords.js";
 import { SpotFacts } from "./SpotFacts.js";
 import { NoteField, RegistrationField, TypeField } from "./SpotFields.js";
-import { TypeSuggestions } from "./TypeSuggestions.js";
+import { SpotFormFooter } from "./SpotFormFooter.js";
 
 export function SpotEditor({ spot }) {
   const names = useNamesOf(spot);
@@ -45,15 +45,12 @@ export function SpotEditor({ spot }) {
         />
       }
       footer={
-        <>
-          <TypeSuggestions form={form} />
-          <Button
-            kind="filled"
-            label="Save changes"
-            disabled={!isDirty || isSaving}
-            onPress={submit}
-          />
-        </>
+        <SpotFormFooter
+          form={form}
+          label="Save changes"
+          disabled={!isDirty || isSaving}
+          onSave={submit}
+        />
       }
     >
       <PageHeading

@@ -8,10 +8,16 @@ import { checkField, noteLength } from "../../logbook/spotRules.js";
 import { Field } from "../kit/Field.js";
 
 const CODE_INPUT = { autoCapitalize: "characters", autoComplete: "off", autoCorrect: false };
+// A type puts right a missing registration, and a blank time a missing date.
+const ALSO_SETTLES = { typeCode: ["registration"], time: ["date"] };
 
 /** Return moves on to the field named `next`. `liveError` shows before the form is sent. */
 export function FormField({ form, name, next, liveError, ...input }) {
-  const { field, fieldState } = useController({ control: form.control, name });
+  const { field, fieldState } = useController({
+    control: form.control,
+    name,
+    rules: { deps: ALSO_SETTLES[name] },
+  });
   const { ref, value, onChange, onBlur } = field;
   const onward = next && {
     enterKeyHint: "next",

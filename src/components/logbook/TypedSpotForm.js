@@ -7,12 +7,11 @@ import { useSpotForm } from "../../hooks/useSpotForm.js";
 import { useSpotting } from "../../hooks/useSpotting.js";
 import { checkTypedSpot } from "../../logbook/spotRules.js";
 import { spacing } from "../../theme.js";
-import { Button } from "../kit/Button.js";
 import { PageHeading } from "../kit/Headings.js";
 import { Page } from "../kit/Page.js";
 import { MomentFields } from "./MomentFields.js";
 import { NoteField, RegistrationField, TypeField } from "./SpotFields.js";
-import { TypeSuggestions } from "./TypeSuggestions.js";
+import { SpotFormFooter } from "./SpotFormFooter.js";
 
 export function TypedSpotForm() {
   const { clock } = useRuntime();
@@ -28,12 +27,7 @@ export function TypedSpotForm() {
   return (
     <Page
       hasBack
-      footer={
-        <>
-          <TypeSuggestions form={form} />
-          <Button kind="filled" label="Save spot" disabled={isSaving} onPress={submit} />
-        </>
-      }
+      footer={<SpotFormFooter form={form} label="Save spot" disabled={isSaving} onSave={submit} />}
     >
       <PageHeading
         title="Type in a spot"

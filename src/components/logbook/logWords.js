@@ -8,9 +8,9 @@ export const NO_SPOTS = "No spots yet — mark one from Sky";
 export const UNDATED_LABEL = "No date";
 
 export const SOURCE_LABELS = {
-  app: "Marked in the app",
-  liveActivity: "Marked on the lock screen",
-  detection: "Confirmed from a detection",
+  app: "In the app",
+  liveActivity: "Lock screen",
+  detection: "From a detection",
   typed: "Typed in",
   import: "Imported",
 };
