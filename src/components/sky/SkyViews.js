@@ -4,12 +4,13 @@ import { Platform, StyleSheet, View } from "react-native";
 import { useSettings } from "../../hooks/useRuntime.js";
 import { useSky } from "../../hooks/useSky.js";
 import { CrashGuard } from "../kit/CrashGuard.js";
+import { SkyMap } from "../map/SkyMap.js";
 import { SkyBoard } from "./SkyBoard.js";
 import { filterAircraft } from "./skyFilters.js";
 import { SkyList } from "./SkyList.js";
 import { useSkyMessages } from "./useSkyMessages.js";
 
-const VIEWS = { list: SkyList, board: SkyBoard };
+const VIEWS = { list: SkyList, map: SkyMap, board: SkyBoard };
 
 const staysHidden = (before, after) => !before.isShown && !after.isShown;
 

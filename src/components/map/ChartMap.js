@@ -1,0 +1,44 @@
+// Our own map, which needs no key and tells nobody where it looks.
+import { memo, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { PrintedChart, Traffic } from "./ChartLayers.js";
+import { useChartGestures } from "./useChartGestures.js";
+
+/**
+ * The outer layer applies the live camera, and the inner one undoes the camera of the drawing.
+ * A new drawing and its undoing arrive in one commit, so nothing jumps under a finger.
+ */
+export const ChartMap = memo(function ChartMap({ chart, traffic, lens, isShown, onTap }) {
+  const surface = useRef(null);
+  const { gesture, live } = useChartGestures({ lens, surface, isShown, onTap });
+  const throughLiveCamera = useAnimatedStyle(() => {
+    const { x, y, kmPerPt } = live.get();
+    return { transform: [{ scale: 1 / kmPerPt }, { translateX: -x }, { translateY: -y }] };
+  });
+  const { view } = chart;
+  const ontoSheet = {
+    transform: [{ translateX: view.x }, { translateY: view.y }, { scale: view.kmPerPt }],
+  };
+
+  return (
+    <View ref={surface} style={styles.fill}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={styles.fill}>
+          <Animated.View style={[styles.layer, throughLiveCamera]}>
+            <View style={[styles.layer, ontoSheet]}>
+              <PrintedChart chart={chart} />
+              <Traffic view={view} traffic={traffic} />
+            </View>
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  layer: { position: "absolute", inset: 0, pointerEvents: "none" },
+});

@@ -1,0 +1,66 @@
+// The map itself: builds one scene, hands it to a renderer, and answers taps on it.
+import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef } from "react";
+import { useTextScale } from "../../hooks/usePalette.js";
+import { useSettings } from "../../hooks/useRuntime.js";
+import { openingCamera } from "../../sky/mapCamera.js";
+import { ChartMap } from "./ChartMap.js";
+import { buildChart } from "./chartScene.js";
+import { controlsBox, MapControls } from "./MapControls.js";
+import { SpokenMarkers } from "./SpokenMarkers.js";
+import { buildTraffic, pickAt } from "./trafficScene.js";
+import { useAirports } from "./useAirports.js";
+import { useMapCamera } from "./useMapCamera.js";
+
+// Larger words would hide the aircraft. The card beneath the map grows all the way.
+const MOST_TEXT_SCALE = 1.3;
+
+/** The handlers never change, so that the gestures need not be rebuilt each second. */
+function useChoosing(scene) {
+  const latest = useRef(scene);
+  useLayoutEffect(() => {
+    latest.current = scene;
+  });
+  const choose = useCallback((target) => {
+    const { lens, onSelect } = latest.current;
+    if (!target?.members) return onSelect(target?.key ?? null);
+    const places = target.members.map(({ place }) => place);
+    return lens.flyTo(openingCamera(lens.view, places));
+  }, []);
+  const onTap = useCallback((point) => choose(pickAt(latest.current.traffic, point)), [choose]);
+  const onChoose = useCallback(
+    (key) => {
+      const { marks, clusters } = latest.current.traffic;
+      choose([...marks, ...clusters].find((target) => target.key === key));
+    },
+    [choose],
+  );
+  return { onTap, onChoose };
+}
+
+/** `moment` is what buildTraffic takes. `overlay` is the box that a card covers, or null. */
+export function MapStage({ moment, size, overlay, isShown, onSelect }) {
+  const { radiusKm } = useSettings();
+  const { units } = moment;
+  const { home } = moment.sky;
+  const textScale = Math.min(useTextScale(), MOST_TEXT_SCALE);
+  const airports = useAirports(home, radiusKm);
+  const lens = useMapCamera({ home, radiusKm, size });
+
+  const chart = useMemo(() => {
+    const covered = [controlsBox(lens), overlay].filter(Boolean);
+    return buildChart({ view: lens.view, home, radiusKm, units, airports, covered, textScale });
+  }, [lens, overlay, home, radiusKm, units, airports, textScale]);
+  const traffic = useMemo(() => buildTraffic(chart, moment), [chart, moment]);
+  const spoken = useDeferredValue(traffic, null);
+  const { onTap, onChoose } = useChoosing({ traffic, lens, onSelect });
+
+  return (
+    <>
+      <ChartMap chart={chart} traffic={traffic} lens={lens} isShown={isShown} onTap={onTap} />
+      <MapControls lens={lens} />
+      {spoken && (
+        <SpokenMarkers view={lens.view} traffic={spoken} units={units} onChoose={onChoose} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,123 @@
+// Pan, pinch, tap and wheel for our own map. They move a live camera on the UI thread, and the
+// drawing follows it as a picture until the map is drawn again.
+import { useEffect, useMemo } from "react";
+import { Gesture } from "react-native-gesture-handler";
+import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { watchWheel } from "../../device/wheel";
+import { panCamera, zoomCamera } from "../../sky/mapCamera.js";
+import { OVERSCAN_PT } from "./chartScene.js";
+import { FLIGHT_MS, ZOOM_STEP } from "./useMapCamera.js";
+
+const FLIGHT = { duration: FLIGHT_MS, easing: Easing.out(Easing.cubic) };
+// A flick carries on for as far as the finger would have gone in this time.
+const COAST_S = 0.1;
+const SLOWEST_FLICK_PT_S = 300;
+const TAP_SLIP_PT = 10;
+const DOUBLE_TAP_GAP_MS = 220;
+const DOUBLE_TAP_SLIP_PT = 40;
+const REDRAW_AFTER_ZOOM = 1.4;
+const WHEEL_DOUBLING_PT = 300;
+const WHEEL_REST_MS = 120;
+
+/** Whether the picture has moved so far that its edge or its grain is about to show. */
+function hasDrifted(live, drawn) {
+  "worklet";
+  const zoom = Math.max(live.kmPerPt / drawn.kmPerPt, drawn.kmPerPt / live.kmPerPt);
+  const shiftPt = Math.hypot(live.x - drawn.x, live.y - drawn.y) / live.kmPerPt;
+  return zoom > REDRAW_AFTER_ZOOM || shiftPt > OVERSCAN_PT / 2;
+}
+
+function createGesture({ live, reported, limits, width, height, settle, flyTo, onTap }) {
+  function fromMiddle(x, y) {
+    "worklet";
+    return { x: x - width / 2, y: y - height / 2 };
+  }
+  function report(camera) {
+    "worklet";
+    reported.set(camera);
+    scheduleOnRN(settle, camera);
+  }
+  function follow(camera) {
+    "worklet";
+    live.set(camera);
+    if (hasDrifted(camera, reported.get())) report(camera);
+  }
+
+  const pan = Gesture.Pan()
+    .averageTouches(true)
+    .minDistance(TAP_SLIP_PT)
+    .onChange(({ changeX, changeY }) => {
+      "worklet";
+      follow(panCamera(live.get(), changeX, changeY, limits));
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      "worklet";
+      const rest = panCamera(live.get(), velocityX * COAST_S, velocityY * COAST_S, limits);
+      if (Math.hypot(velocityX, velocityY) < SLOWEST_FLICK_PT_S) report(live.get());
+      else scheduleOnRN(flyTo, rest);
+    });
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      "worklet";
+      follow(zoomCamera(live.get(), scaleChange, fromMiddle(focalX, focalY), limits));
+    })
+    .onEnd(() => {
+      "worklet";
+      report(live.get());
+    });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_GAP_MS)
+    .maxDistance(DOUBLE_TAP_SLIP_PT)
+    .onStart(({ x, y }) => {
+      "worklet";
+      scheduleOnRN(flyTo, zoomCamera(live.get(), ZOOM_STEP, fromMiddle(x, y), limits));
+    });
+  const tap = Gesture.Tap()
+    .maxDistance(TAP_SLIP_PT)
+    .onStart(({ x, y }) => {
+      "worklet";
+      scheduleOnRN(onTap, { x, y });
+    });
+  return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
+}
+
+/** `lens` is from useMapCamera, and `surface` a ref to the view that takes the wheel. */
+export function useChartGestures({ lens, surface, isShown, onTap }) {
+  const { camera, goal, limits, settle, flyTo } = lens;
+  const { width, height } = lens.view;
+  const live = useSharedValue(camera);
+  const reported = useSharedValue(camera);
+
+  useEffect(() => {
+    if (!goal) return;
+    const arrive = (isFinished) => {
+      "worklet";
+      if (isFinished) scheduleOnRN(settle, goal);
+    };
+    reported.set(goal);
+    live.set(withTiming(goal, isShown ? FLIGHT : { duration: 0 }, arrive));
+  }, [goal, isShown, live, reported, settle]);
+
+  useEffect(() => {
+    let timer;
+    const stop = watchWheel(surface.current, ({ x, y, downPt }) => {
+      const anchor = { x: x - width / 2, y: y - height / 2 };
+      const next = zoomCamera(live.get(), 2 ** (-downPt / WHEEL_DOUBLING_PT), anchor, limits);
+      live.set(next);
+      clearTimeout(timer);
+      timer = setTimeout(() => settle(next), WHEEL_REST_MS);
+    });
+    return () => {
+      clearTimeout(timer);
+      stop();
+    };
+  }, [surface, live, limits, width, height, settle]);
+
+  const gesture = useMemo(
+    () => createGesture({ live, reported, limits, width, height, settle, flyTo, onTap }),
+    [live, reported, limits, width, height, settle, flyTo, onTap],
+  );
+  return { gesture, live };
+}

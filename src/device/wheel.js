@@ -1,0 +1,2 @@
+// A phone has no mouse wheel.
+export const watchWheel = () => () => undefined;
