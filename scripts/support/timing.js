@@ -1,7 +1,7 @@
 // Timing for the benchmarks. They report ratios, which hold from one machine to another.
 import { performance } from "node:perf_hooks";
 
-const WARM_UP_RUNS = 2;
+export const WARM_UP_RUNS = 2;
 
 export const median = (values) =>
   values.toSorted((first, second) => first - second)[Math.floor(values.length / 2)];

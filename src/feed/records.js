@@ -2,11 +2,6 @@
 import { POSITION_LIFETIME_S } from "../config.js";
 
 const HEX = /^~?[0-9a-f]{6}$/;
-const CALLSIGN = /^(?!0+$)[A-Z0-9][A-Z0-9-]{1,7}$/;
-const REGISTRATION = /^[A-Z0-9][A-Z0-9+. -]{1,11}$/;
-const TYPE_CODE = /^[A-Z0-9]{2,4}$/;
-const CATEGORY = /^[A-D][0-7]$/;
-const SQUAWK = /^[0-7]{4}$/;
 const EMERGENCY = /^[a-z_]{1,20}$/;
 const GROUND_EQUIPMENT = new Set(["TWR", "GND", "SERV"]);
 const EMERGENCY_SQUAWKS = new Map([
@@ -15,6 +10,8 @@ const EMERGENCY_SQUAWKS = new Map([
   ["7700", "general"],
 ]);
 const MILITARY_FLAG = 1;
+const LONGEST_TEXT = 24;
+const MOST_REMEMBERED = 2000;
 const LOWEST_FT = -3000;
 const HIGHEST_FT = 150_000;
 const FASTEST_KT = 2500;
@@ -23,11 +20,26 @@ const STEEPEST_FT_MIN = 40_000;
 const within = (value, least, most) =>
   typeof value === "number" && value >= least && value <= most ? value : null;
 
-function matching(value, pattern) {
-  if (typeof value !== "string") return null;
-  const text = value.trim().toUpperCase();
-  return pattern.test(text) ? text : null;
+/** Tidies one kind of text, or gives null. Each poll repeats the last one's, so it remembers. */
+function textReader(pattern) {
+  const known = new Map();
+  return (value) => {
+    const remembered = known.get(value);
+    if (remembered !== undefined) return remembered;
+    if (typeof value !== "string" || value.length > LONGEST_TEXT) return null;
+    const text = value.trim().toUpperCase();
+    const reading = pattern.test(text) ? text : null;
+    if (known.size >= MOST_REMEMBERED) known.clear();
+    known.set(value, reading);
+    return reading;
+  };
 }
+
+const readCallsign = textReader(/^(?!0+$)[A-Z0-9][A-Z0-9-]{1,7}$/);
+const readRegistration = textReader(/^[A-Z0-9][A-Z0-9+. -]{1,11}$/);
+const readTypeCode = textReader(/^[A-Z0-9]{2,4}$/);
+const readCategory = textReader(/^[A-D][0-7]$/);
+const readSquawk = textReader(/^[0-7]{4}$/);
 
 function emergencyOf(declared, squawk) {
   const isDeclared = declared !== "none" && typeof declared === "string";
@@ -38,35 +50,37 @@ function emergencyOf(declared, squawk) {
 /** A fix, or the name of the rule that leaves the record out. */
 function readRecord(record, hex) {
   if (hex === null) return "malformed";
-  const category = matching(record.category, CATEGORY);
-  const typeCode = matching(record.t, TYPE_CODE);
+  const category = readCategory(record.category);
+  const typeCode = readTypeCode(record.t);
   if (category?.[0] === "C" || GROUND_EQUIPMENT.has(typeCode)) return "notAircraft";
-  if (record.lat === undefined && record.lon === undefined) return "noPosition";
   const lat = within(record.lat, -90, 90);
   const lon = within(record.lon, -180, 180);
   const ageS = within(record.seen_pos ?? 0, -1, Infinity);
-  if (lat === null || lon === null || ageS === null) return "malformed";
+  if (lat === null || lon === null || ageS === null) {
+    return record.lat === undefined && record.lon === undefined ? "noPosition" : "malformed";
+  }
   if (ageS >= POSITION_LIFETIME_S) return "oldPosition";
 
-  const isOnGround = record.alt_baro === "ground";
-  const squawk = matching(record.squawk, SQUAWK);
+  const { alt_baro: altitude, type: origin, dbFlags: flags } = record;
+  const isOnGround = altitude === "ground";
+  const squawk = readSquawk(record.squawk);
   return {
     hex,
-    callsign: matching(record.flight, CALLSIGN),
-    registration: matching(record.r, REGISTRATION),
+    callsign: readCallsign(record.flight),
+    registration: readRegistration(record.r),
     typeCode,
     category,
     squawk,
     emergencyKind: emergencyOf(record.emergency, squawk),
-    isMilitary: typeof record.dbFlags === "number" && (record.dbFlags & MILITARY_FLAG) !== 0,
-    isFromRadar: typeof record.type === "string" && record.type.startsWith("tisb"),
+    isMilitary: typeof flags === "number" && (flags & MILITARY_FLAG) !== 0,
+    isFromRadar: typeof origin === "string" && origin.startsWith("tisb"),
     lat,
     lon,
     ageS: ageS > 0 ? ageS : 0,
     // The moment of the fix on the phone's time, set once its answer is dated.
     at: 0,
     isOnGround,
-    pressureFt: within(record.alt_baro, LOWEST_FT, HIGHEST_FT),
+    pressureFt: within(altitude, LOWEST_FT, HIGHEST_FT),
     ellipsoidFt: within(record.alt_geom, LOWEST_FT, HIGHEST_FT),
     speedKt: within(record.gs, 0, FASTEST_KT),
     trackDeg: within(
@@ -79,9 +93,10 @@ function readRecord(record, hex) {
 }
 
 function hexOf(record) {
-  if (typeof record?.hex !== "string") return null;
-  const hex = record.hex.toLowerCase();
-  return HEX.test(hex) ? hex : null;
+  const hex = record?.hex;
+  if (typeof hex !== "string") return null;
+  if (HEX.test(hex)) return hex;
+  return HEX.test(hex.toLowerCase()) ? hex.toLowerCase() : null;
 }
 
 /** Every record ends up in `fixes`, or in `leftOut` with the rule that put it there. */

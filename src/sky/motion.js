@@ -1,6 +1,13 @@
 // How an aircraft moves on from its last fix. Turns, speed changes and climbs fade with time.
 import { NAUTICAL_MILE_KM, SECOND_MS } from "../config.js";
-import { pointAt, RADIANS, wrapBearing, wrapSigned } from "./geometry.js";
+import {
+  groundDistanceKm,
+  initialBearingDeg,
+  pointAt,
+  RADIANS,
+  wrapBearing,
+  wrapSigned,
+} from "./geometry.js";
 
 export const KNOT_KM_S = NAUTICAL_MILE_KM / 3600;
 
@@ -53,7 +60,7 @@ function climbRate(fix, earlier, earlierFtMin, spanS) {
 }
 
 /** The rates of change at `fix`, judged against the fix before it and its motion, if any. */
-export function estimateMotion(fix, earlier = null, earlierMotion = null) {
+export function estimateMotion(fix, earlier, earlierMotion) {
   const motion = { turnDegS: 0, accelerationKtS: 0, climbFtMin: fix.climbFtMin };
   if (earlier === null || fix.isOnGround || earlier.isOnGround) return motion;
   const spanS = (fix.at - earlier.at) / SECOND_MS;
@@ -66,7 +73,7 @@ export function estimateMotion(fix, earlier = null, earlierMotion = null) {
     motion.accelerationKtS = limit(LASTING_ACCELERATION_SHARE * rate, HARDEST_ACCELERATION_KT_S);
   }
   if (fix.climbFtMin === null && fix.pressureFt !== null && earlier.pressureFt !== null) {
-    motion.climbFtMin = climbRate(fix, earlier, earlierMotion.climbFtMin, spanS);
+    motion.climbFtMin = climbRate(fix, earlier, earlierMotion?.climbFtMin, spanS);
   }
   return motion;
 }
@@ -98,4 +105,12 @@ export function project(fix, motion, seconds) {
   const runKm = Math.sqrt(east * east + north * north) * KNOT_KM_S;
   const { lat, lon } = pointAt(fix, Math.atan2(east, north) / RADIANS, runKm);
   return { lat, lon, trackDeg: wrapBearing(trackDeg), speedKt };
+}
+
+/** Position is often heard before velocity. The line from the last fix then stands in for it. */
+export function velocityBetween(from, to) {
+  const spanS = (to.at - from.at) / SECOND_MS;
+  if (spanS < SHORTEST_BASELINE_S) return { trackDeg: from.trackDeg, speedKt: from.speedKt };
+  const speedKt = Math.min(from.speedKt, groundDistanceKm(from, to) / spanS / KNOT_KM_S);
+  return { trackDeg: initialBearingDeg(from, to), speedKt };
 }

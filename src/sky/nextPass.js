@@ -5,6 +5,7 @@ import { fadedS, KNOT_KM_S } from "./motion.js";
 import { elevationOf, slantOf, upKmAfter } from "./sightLine.js";
 import { isInView } from "./watchable.js";
 
+const CONE_COSINE = Math.cos(NEXT_PASS_CONE_DEG * RADIANS);
 const HALVINGS = 8;
 const SAMPLES = 8;
 // Climbs level off soon. Descents go on, because most of them end on a runway.
@@ -15,10 +16,10 @@ const USUAL_DESCENT_KM_S = 0.003;
 const STEADY_TURN_DEG_S = 0.5;
 
 /** A quick test that spares most of the sky the full forecast. */
-export function mayBeInbound({ fix, heightM, rangeKm }, site) {
-  if (heightM === null || fix.trackDeg === null || fix.speedKt === null) return false;
+export function mayBeInbound({ fix, rangeKm }, site) {
+  if (fix.isOnGround || fix.trackDeg === null || fix.speedKt === null) return false;
   const reachKm = fix.speedKt * KNOT_KM_S * NEXT_PASS_HORIZON_S;
-  if (rangeKm * Math.cos(NEXT_PASS_CONE_DEG * RADIANS) > reachKm) return false;
+  if (rangeKm * CONE_COSINE > reachKm) return false;
   return Math.abs(wrapSigned(fix.trackDeg - initialBearingDeg(fix, site))) <= NEXT_PASS_CONE_DEG;
 }
 
@@ -27,6 +28,7 @@ export function mayBeInbound({ fix, heightM, rangeKm }, site) {
  * With `mustBeSure` it must also fly steadily, and come into view with height to spare.
  */
 export function forecastPass(track, aircraft, site, settings, mustBeSure) {
+  if (track.heightM === null) return null;
   if (aircraft.closestInS === null || aircraft.closingRateKmMin <= 0) return null;
   const offDeg = wrapSigned(aircraft.trackDeg - initialBearingDeg(aircraft, site));
   if (Math.abs(offDeg) > NEXT_PASS_CONE_DEG) return null;

@@ -10,6 +10,9 @@ import { createPace } from "./pace.js";
 import { createPoller } from "./poller.js";
 import { createSessionLifecycle } from "./sessionLifecycle.js";
 
+// What a driver is told to wait while a step is still running.
+const BUSY_WAIT_MS = 250;
+
 export function createEngine(parts) {
   const { clock, source, logbook, reference, nudgeChannel, lockScreen } = parts;
   let { settings } = parts;
@@ -79,7 +82,11 @@ export function createEngine(parts) {
 
   function recordProblem(error) {
     poller.noteProblem(error);
-    publishState();
+    try {
+      publishState();
+    } catch (listenerError) {
+      poller.noteProblem(listenerError);
+    }
   }
 
   /** Runs one part of the work, so that its failure shows in Diagnostics and stops no other. */
@@ -150,7 +157,6 @@ export function createEngine(parts) {
       { home: observer.home(), radiusKm: settings.radiusKm, background, isInSession },
       (answer) => (askedFrom === placeCount ? sky.absorb(answer) : null),
     );
-    lookUps.checkRoutes(sky.onShow());
     if (askedFrom !== placeCount) await pollIfDue(background);
   }
 
@@ -205,7 +211,6 @@ export function createEngine(parts) {
     refresh,
     settled,
     recordProblem,
-    retryNow: pace.hurry,
     startSession: () => changeSession(sessions.start),
     stopSession: () => changeSession(sessions.stop),
     find: (hex) => describe(hex, pictureTime),
@@ -221,6 +226,11 @@ export function createEngine(parts) {
         await attempt(sessions.reload);
         await attempt(sessions.expireIfDue);
       }),
+
+    retryNow() {
+      pace.hurry();
+      refresh();
+    },
 
     setSettings(next) {
       settings = next;
@@ -249,7 +259,8 @@ export function createEngine(parts) {
       const waitMs = mayPoll(background)
         ? pace.waitMs(now, background)
         : pace.intervalMs(now, background);
-      return Math.min(waitMs, (sessions.active()?.endsAt ?? Infinity) - clock.now());
+      const sleepMs = Math.min(waitMs, sessions.msUntilExpiry());
+      return runningStep === null ? sleepMs : Math.max(sleepMs, BUSY_WAIT_MS);
     },
 
     dispose() {

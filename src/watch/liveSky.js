@@ -29,7 +29,7 @@ export function createLiveSky({ steady, observer, getSettings }) {
     const site = observer.site();
     const settings = getSettings();
     const shiftMs = steady.shiftMs();
-    return (track) => describeAircraft(track, site, settings, now, shiftMs);
+    return (track) => describeAircraft(tracks.prepare(track, site), site, settings, now, shiftMs);
   };
 
   function trackOf(hex) {
@@ -109,7 +109,7 @@ export function createLiveSky({ steady, observer, getSettings }) {
     pathOf(track, now) {
       const site = observer.site();
       const ageS = ageOf(track, now);
-      const { fix } = track;
+      const { fix } = tracks.prepare(track, site);
       const isMoving = fix.trackDeg !== null && fix.speedKt > 0 && !fix.isOnGround;
       const { lat, lon } = sightAhead(track, site, ageS, 0);
       return {

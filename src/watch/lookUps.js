@@ -2,6 +2,7 @@
 import { MINUTE_MS, SECOND_MS } from "../config.js";
 import { identify } from "../reference/identity.js";
 import { chooseLeg } from "../reference/route.js";
+import { keepIfSame } from "./keepIfSame.js";
 
 const RETRY_AFTER_MS = MINUTE_MS;
 const ROUTE_CHECK_MS = 20 * SECOND_MS;
@@ -21,7 +22,7 @@ function checkRoute(track) {
         lon: fix.lon,
         trackDeg: fix.trackDeg,
         altFt: fix.isOnGround ? "ground" : fix.pressureFt,
-        verticalRateFtMin: motion.climbFtMin,
+        verticalRateFtMin: motion?.climbFtMin ?? fix.climbFtMin,
       })
     : null;
   if (!isSameLeg(leg, track.route)) track.route = leg;
@@ -87,7 +88,7 @@ export function createLookUps({ steady, reference, logbook, run }) {
       const histories = await logbook.life.history(asked);
       batch.forEach((track, index) => {
         const { registration, typeCode } = asked[index];
-        track.history = histories[index];
+        track.history = keepIfSame(track.history, histories[index]);
         if (track.fix.registration !== registration || track.fix.typeCode !== typeCode) return;
         track.historyVersion = version;
       });
@@ -96,9 +97,9 @@ export function createLookUps({ steady, reference, logbook, run }) {
 
   return {
     isIdentifying: () => isIdentifying,
-    checkRoutes: (tracks) => tracks.forEach(checkRoute),
 
     fill(tracks) {
+      tracks.forEach(checkRoute);
       identifyNew(tracks);
       recallNew(tracks);
     },

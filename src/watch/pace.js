@@ -11,7 +11,7 @@ import {
   STALE_AFTER_MS,
 } from "../config.js";
 
-const WIDE_EVERY_MS = 25 * SECOND_MS;
+const WIDE_EVERY_MS = 30 * SECOND_MS;
 // A next pass needs two wide answers, so the second comes early.
 const SECOND_WIDE_AFTER_MS = 10 * SECOND_MS;
 // Background wake-ups come at the polling pace, and one that is a little early must still count.

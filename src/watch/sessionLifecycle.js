@@ -1,16 +1,16 @@
 // The session's lifecycle: one at a time, until it is stopped or its time is up.
 import { SESSION_LENGTH_MS } from "../config.js";
-
-const isSameSession = (first, second) => JSON.stringify(first) === JSON.stringify(second);
+import { keepIfSame } from "./keepIfSame.js";
 
 export function createSessionLifecycle({ clock, logbook }) {
   let session = null;
+  let expiringId = null;
 
   const isOverdue = () => session !== null && clock.now() >= session.endsAt;
 
   async function reload() {
     const stored = (await logbook.sessions.active()) ?? null;
-    if (!isSameSession(stored, session)) session = stored;
+    session = keepIfSame(session, stored);
   }
 
   async function finish(status, endedAt) {
@@ -20,12 +20,19 @@ export function createSessionLifecycle({ clock, logbook }) {
   }
 
   async function expireIfDue() {
-    if (isOverdue()) await finish("expired", session.endsAt);
+    if (!isOverdue()) return;
+    expiringId = session.id;
+    await finish("expired", session.endsAt);
   }
 
   return {
     /** An overdue session is over, even before the logbook has been told. */
     active: () => (isOverdue() ? null : session),
+    /** An expiry that could not be written is tried again at each step, but hurries none. */
+    msUntilExpiry: () =>
+      session === null || session.id === expiringId
+        ? Infinity
+        : Math.max(0, session.endsAt - clock.now()),
     isOverdue,
     reload,
     expireIfDue,

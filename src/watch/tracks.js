@@ -1,9 +1,9 @@
 // Everything known of each aircraft, by hex, built up from one answer after another.
 import { POSITION_LIFETIME_S, SECOND_MS } from "../config.js";
-import { hasMadeUpAddress, isEchoOf } from "../sky/echoes.js";
+import { findEchoes, hasMadeUpAddress } from "../sky/echoes.js";
 import { groundDistanceKm, initialBearingDeg, RADIANS } from "../sky/geometry.js";
 import { createHeightModel } from "../sky/heights.js";
-import { estimateMotion, KNOT_KM_S } from "../sky/motion.js";
+import { estimateMotion, KNOT_KM_S, velocityBetween } from "../sky/motion.js";
 
 const LIFETIME_MS = POSITION_LIFETIME_S * SECOND_MS;
 const NEARBY_KM = 100;
@@ -13,13 +13,15 @@ const SAME_FIX_MS = 2 * SECOND_MS;
 // Between two fixes farther apart than this, the aircraft may have flown anywhere.
 const LONGEST_BASELINE_S = 35;
 const LONGEST_WAIT_S = 10;
+// Low aircraft drop out of coverage behind hills, and come back.
+const LOST_MEMORY_MS = 3 * LIFETIME_MS;
 const ECHO_MEMORY_MS = 30 * SECOND_MS;
-const ECHO_SEARCH_KM = 5;
 
 const newTrack = (fix) => ({
   fix,
   earlier: null,
-  motion: estimateMotion(fix),
+  motion: null,
+  earlierMotion: null,
   heightM: null,
   rangeKm: 0,
   trail: [],
@@ -40,7 +42,7 @@ const newTrack = (fix) => ({
 
 /** Seconds of flight by which the marker last shown is ahead of a new fix, if it can wait so long. */
 function leadS(shown, fix) {
-  if (shown === null || fix.ageS === 0 || fix.trackDeg === null || !fix.speedKt) return 0;
+  if (fix.ageS === 0 || fix.trackDeg === null || !fix.speedKt) return 0;
   const offTrack = (initialBearingDeg(fix, shown) - fix.trackDeg) * RADIANS;
   const seconds = (groundDistanceKm(fix, shown) * Math.cos(offTrack)) / (fix.speedKt * KNOT_KM_S);
   return seconds > fix.ageS && seconds < fix.ageS + LONGEST_WAIT_S ? seconds : 0;
@@ -63,6 +65,11 @@ function inheritNames(track, fix) {
   track.historyVersion = -1;
 }
 
+function inheritVelocity(held, fix) {
+  if (held === undefined || held.speedKt === null || held.isOnGround || fix.isOnGround) return;
+  if (fix.at - held.at < LOST_MEMORY_MS) Object.assign(fix, velocityBetween(held, fix));
+}
+
 /** Moves a track on to `fix`, and says whether that is a new position. */
 function advance(track, fix) {
   const held = track.fix;
@@ -74,13 +81,17 @@ function advance(track, fix) {
   if (isHeardAgain) {
     fix.at = held.at;
     fix.ageS = held.ageS;
+    fix.speedKt ??= held.speedKt;
+    fix.trackDeg ??= held.trackDeg;
     return false;
   }
   track.earlier = fix.at - held.at <= LONGEST_BASELINE_S * SECOND_MS ? held : null;
-  track.motion = estimateMotion(fix, track.earlier, track.motion);
-  track.shownAheadS = isSamePlace ? 0 : leadS(track.shown, fix);
-  if (!isSamePlace && track.trail.push({ lat: held.lat, lon: held.lon }) > TRAIL_POINTS) {
-    track.trail.shift();
+  if (fix.speedKt === null) inheritVelocity(held, fix);
+  track.earlierMotion = track.motion;
+  track.motion = null;
+  track.shownAheadS = isSamePlace || track.shown === null ? 0 : leadS(track.shown, fix);
+  if (!isSamePlace && track.rangeKm <= NEARBY_KM) {
+    if (track.trail.push({ lat: held.lat, lon: held.lon }) > TRAIL_POINTS) track.trail.shift();
   }
   return true;
 }
@@ -88,29 +99,29 @@ function advance(track, fix) {
 export function createTracks() {
   const byHex = new Map();
   const heights = createHeightModel();
+  const lostFixes = new Map();
   let all = [];
+  let oldestAt = Infinity;
 
-  function markEchoes(moved, now) {
-    for (const track of moved) {
-      if (!hasMadeUpAddress(track.fix.hex)) continue;
-      const fliesWithAnother = all.some(
-        ({ fix, rangeKm }) =>
-          Math.abs(rangeKm - track.rangeKm) < ECHO_SEARCH_KM &&
-          !hasMadeUpAddress(fix.hex) &&
-          isEchoOf(track.fix, fix),
-      );
-      if (fliesWithAnother) track.echoedAt = now;
-      track.isEcho = now - track.echoedAt < ECHO_MEMORY_MS;
-    }
+  function markEchoes(targets, now) {
+    if (targets.length === 0) return;
+    for (const echo of findEchoes(targets, all)) echo.echoedAt = now;
+    for (const target of targets) target.isEcho = now - target.echoedAt < ECHO_MEMORY_MS;
   }
 
   function dropExpired(now) {
-    let isChanged = false;
+    const expiredAt = now - LIFETIME_MS;
+    if (oldestAt > expiredAt) return;
+    oldestAt = Infinity;
     for (let index = 0; index < all.length; index++) {
-      const { at, hex } = all[index].fix;
-      if (now - at >= LIFETIME_MS) isChanged = byHex.delete(hex) || isChanged;
+      const { fix } = all[index];
+      if (fix.at <= expiredAt) {
+        byHex.delete(fix.hex);
+        lostFixes.set(fix.hex, fix);
+      } else if (fix.at < oldestAt) oldestAt = fix.at;
     }
-    if (isChanged) all = [...byHex.values()];
+    for (const [hex, { at }] of lostFixes) if (now - at >= LOST_MEMORY_MS) lostFixes.delete(hex);
+    if (byHex.size < all.length) all = [...byHex.values()];
   }
 
   return {
@@ -119,26 +130,40 @@ export function createTracks() {
     heightOf: (fix, site) => heights.heightM(fix, site.geoidM),
     dropExpired,
 
+    /** Works out motion and true height on first use. Most of a wide answer never needs them. */
+    prepare(track, site) {
+      if (track.motion === null) {
+        track.motion = estimateMotion(track.fix, track.earlier, track.earlierMotion);
+        track.heightM = heights.heightM(track.fix, site.geoidM);
+      }
+      return track;
+    },
+
     /** Takes in an answer. Gives the tracks that moved, and their fixes near the site. */
     absorb({ fixes, leftOut, madeAt, receivedAt }, site) {
+      const expiredAt = receivedAt - LIFETIME_MS;
       const moved = [];
       const nearbyFixes = [];
+      const targets = [];
       for (let index = 0; index < fixes.length; index++) {
         const fix = fixes[index];
         fix.at = madeAt - fix.ageS * SECOND_MS;
-        if (receivedAt - fix.at >= LIFETIME_MS) continue;
+        if (fix.at <= expiredAt) continue;
         let track = byHex.get(fix.hex);
-        if (track === undefined) byHex.set(fix.hex, (track = newTrack(fix)));
-        else if (!advance(track, fix)) continue;
+        if (track === undefined) {
+          if (fix.speedKt === null) inheritVelocity(lostFixes.get(fix.hex), fix);
+          byHex.set(fix.hex, (track = newTrack(fix)));
+          oldestAt = Math.min(oldestAt, fix.at);
+        } else if (!advance(track, fix)) continue;
         track.rangeKm = groundDistanceKm(site, fix);
         moved.push(track);
         if (track.rangeKm <= NEARBY_KM) nearbyFixes.push(fix);
+        if (hasMadeUpAddress(fix.hex)) targets.push(track);
       }
       for (const { hex, rule } of leftOut) if (rule === "notAircraft") byHex.delete(hex);
       all = [...byHex.values()];
       heights.learn(nearbyFixes, receivedAt);
-      for (const track of moved) track.heightM = heights.heightM(track.fix, site.geoidM);
-      markEchoes(moved, receivedAt);
+      markEchoes(targets, receivedAt);
       return { moved, nearbyFixes };
     },
 
@@ -152,6 +177,7 @@ export function createTracks() {
 
     clear() {
       byHex.clear();
+      lostFixes.clear();
       heights.clear();
       all = [];
     },
