@@ -8,5 +8,7 @@ import bundledDatabase from "../../assets/reference/reference.db";
 export async function openReferenceDatabase() {
   const response = await fetch(Asset.fromModule(bundledDatabase).uri);
   if (!response.ok) throw new Error(`The reference data could not be loaded (${response.status}).`);
-  return deserializeDatabaseAsync(new Uint8Array(await response.arrayBuffer()));
+  // A blob is gathered off the main thread, where reading the body directly is a long task.
+  const blob = await response.blob();
+  return deserializeDatabaseAsync(new Uint8Array(await blob.arrayBuffer()));
 }
