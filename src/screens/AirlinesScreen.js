@@ -2,9 +2,9 @@
 import { useState } from "react";
 import { Field } from "../components/kit/Field.js";
 import { PageHeading } from "../components/kit/Headings.js";
+import { LoadingBlocks, ReadFailure } from "../components/kit/Notices.js";
 import { Page } from "../components/kit/Page.js";
 import { AirlineMatches, FollowedAirlines } from "../components/settings/AirlineLists.js";
-import { LoadingBlocks, ReadFailure } from "../components/kit/Notices.js";
 import { useFollowedAirlines } from "../hooks/useAirlines.js";
 
 export function AirlinesScreen() {

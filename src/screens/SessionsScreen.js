@@ -1,5 +1,7 @@
 // Sessions: every watch, newest first. Each opens its recap.
+import { useScrollToTop } from "@react-navigation/native";
 import { FlashList } from "@shopify/flash-list";
+import { useRef } from "react";
 import { StyleSheet } from "react-native";
 import { PageHeading } from "../components/kit/Headings.js";
 import { LoadingBlocks, Notice, ReadFailure } from "../components/kit/Notices.js";
@@ -24,18 +26,21 @@ function NoSessions({ query, onGoToSky }) {
 }
 
 export function SessionsScreen({ navigation }) {
+  const list = useRef(null);
+  useScrollToTop(list);
   const query = useSessionList();
   const deleteSession = useDeleteSession();
   const open = ({ id }) => navigation.navigate("Recap", { sessionId: id });
   return (
     <Page isBare>
       <FlashList
+        ref={list}
         data={query.isError ? [] : query.data}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
           <SessionRow session={item} onOpen={open} onDelete={deleteSession} />
         )}
-        ListHeaderComponent={<PageHeading variant="titleItalic" title="Sessions." />}
+        ListHeaderComponent={<PageHeading variant="titleItalic" title="Your sessions." />}
         ListEmptyComponent={
           <NoSessions query={query} onGoToSky={() => navigation.navigate("Sky")} />
         }

@@ -1,6 +1,6 @@
 // Settings: what is watched, what earns a nudge, how it is shown, and the data behind it.
-import { Caution } from "../components/kit/Notices.js";
 import { PageHeading } from "../components/kit/Headings.js";
+import { Caution } from "../components/kit/Notices.js";
 import { Page } from "../components/kit/Page.js";
 import { DisplaySettings } from "../components/settings/DisplaySettings.js";
 import { NudgeSettings } from "../components/settings/NudgeSettings.js";

@@ -7,6 +7,7 @@ import { AppText } from "../kit/AppText.js";
 import { CountStrip, FactLine } from "../kit/Facts.js";
 import { GroupHeading, PageHeading } from "../kit/Headings.js";
 import { TagGroup } from "../kit/Tag.js";
+import { typeWords } from "../logbook/logWords.js";
 import { dateOf, hoursOf, outcomeOf, statusTagOf } from "./sessionWords.js";
 
 function Duration({ recap: { session, durationMs } }) {
@@ -18,22 +19,30 @@ function Duration({ recap: { session, durationMs } }) {
   return <FactLine isMeasured label="Duration" value={span} testID="duration" />;
 }
 
-function Firsts({ title, names, testID }) {
+function ListHeading({ title, count, whenEmpty = "None in this session." }) {
   return (
-    <View testID={testID}>
-      <GroupHeading title={title} count={names.length} />
-      {names.length === 0 && (
+    <>
+      <GroupHeading title={title} count={count} />
+      {count === 0 && (
         <AppText variant="note" tone="secondaryText">
-          None in this session.
+          {whenEmpty}
         </AppText>
       )}
-      <TagGroup tags={names.map((label) => ({ label, tone: "positive" }))} />
+    </>
+  );
+}
+
+function Firsts({ title, labels, testID }) {
+  return (
+    <View testID={testID}>
+      <ListHeading title={title} count={labels.length} />
+      <TagGroup tags={labels.map((label) => ({ label, tone: "positive" }))} />
     </View>
   );
 }
 
-/** `nameOfType` turns a type's code into its name. */
-export function RecapSummary({ recap, nameOfType, units }) {
+/** `names` comes from `useNames`. The session's spots follow its last heading. */
+export function RecapSummary({ recap, names, units }) {
   const { session, closest, detectionCount, spotCount, newTails, newTypes } = recap;
   return (
     <View>
@@ -60,16 +69,25 @@ export function RecapSummary({ recap, nameOfType, units }) {
       {closest && (
         <FactLine
           label="Closest aircraft"
-          value={joinFacts(aircraftLabel(closest), nameOfType(closest.typeCode))}
+          value={joinFacts(aircraftLabel(closest), typeWords(closest.typeCode, names))}
         />
       )}
-      <Firsts title="New tails" names={newTails} testID="new-tails" />
+      <Firsts title="New tails" labels={newTails} testID="new-tails" />
       <Firsts
         title="New types"
-        names={newTypes.map((code) =>
-          joinFacts(code, nameOfType(code) !== code && nameOfType(code)),
+        labels={newTypes.map((code) =>
+          joinFacts(code, names.type(code) !== code && names.type(code)),
         )}
         testID="new-types"
+      />
+      <ListHeading
+        title="Spots"
+        count={spotCount}
+        whenEmpty={
+          detectionCount > 0
+            ? "None marked. A detection can be confirmed later, in the Logbook."
+            : undefined
+        }
       />
     </View>
   );

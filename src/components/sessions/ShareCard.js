@@ -4,6 +4,7 @@ import { APP_NAME, FEED_CREDIT, FEED_HOME_URL, FEED_LICENCE_URL } from "../../co
 import { formatCount, joinFacts, NOT_KNOWN } from "../../format.js";
 import { useStyles } from "../../hooks/usePalette.js";
 import { corners, spacing, textStyles } from "../../theme.js";
+import { MarkDrawing } from "../kit/AppMark.js";
 import { AppText } from "../kit/AppText.js";
 import { Divider } from "../kit/Panel.js";
 
@@ -56,6 +57,7 @@ export function ShareCard({ facts, ref }) {
     <View ref={ref} collapsable={false} testID="share-card" style={styles.card}>
       <View style={styles.frame}>
         <View style={styles.brand}>
+          <MarkDrawing />
           <CardText variant="label" tone="accent">
             {APP_NAME}
           </CardText>

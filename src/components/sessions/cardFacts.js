@@ -1,5 +1,6 @@
 // All that the share card is told. No position, place, route, tail, note or time of day is in it.
 import { formatCount, formatDistance } from "../../format.js";
+import { typeWords } from "../logbook/logWords.js";
 import { dateOf } from "./sessionWords.js";
 
 // The card cannot grow, and a browser's capture draws no ellipsis, so its words are cut to fit.
@@ -13,8 +14,8 @@ const fitted = (name) =>
     : name;
 
 /** A name to a line where they fit; otherwise codes, and a count of those left out. */
-function newTypeLines(codes, nameOfType) {
-  if (codes.length <= TYPE_LINES) return codes.map((code) => fitted(nameOfType(code)));
+function newTypeLines(codes, names) {
+  if (codes.length <= TYPE_LINES) return codes.map((code) => fitted(names.type(code)));
   const room = TYPE_LINES * CODES_PER_LINE;
   const shown =
     codes.length <= room
@@ -25,7 +26,7 @@ function newTypeLines(codes, nameOfType) {
     .map((line) => line.join(" · "));
 }
 
-export function cardFactsOf(recap, { nameOfType, units, isDemo }) {
+export function cardFactsOf(recap, { names, units, isDemo }) {
   const { session, closest, detectionCount, spotCount, newTails, newTypes } = recap;
   return {
     date: dateOf(session.startedAt),
@@ -34,10 +35,10 @@ export function cardFactsOf(recap, { nameOfType, units, isDemo }) {
     newTailCount: newTails.length,
     newTypeCount: newTypes.length,
     closest: closest && {
-      type: fitted(nameOfType(closest.typeCode)),
+      type: fitted(typeWords(closest.typeCode, names)),
       distance: formatDistance(closest.minDistanceKm, units),
     },
-    newTypeLines: newTypeLines(newTypes, nameOfType),
+    newTypeLines: newTypeLines(newTypes, names),
     isDemo,
   };
 }

@@ -1,6 +1,8 @@
 // A session's date, hours, status and outcome, in words.
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { countOf } from "../../format.js";
+import { momentAt } from "../../logbook/moments.js";
+import { formatDay } from "../logbook/logWords.js";
 
 const STATUS_TAGS = {
   active: { label: "Active", tone: "positive" },
@@ -11,7 +13,7 @@ const STATUS_TAGS = {
 const clockTime = (instant) => format(instant, "HH:mm");
 
 /** "13 June 2026" */
-export const dateOf = (instant) => format(instant, "d MMMM yyyy");
+export const dateOf = (instant) => formatDay(momentAt(instant).day);
 
 /** "14:00–16:00", or "Since 14:00". */
 export const hoursOf = ({ startedAt, endedAt }) =>

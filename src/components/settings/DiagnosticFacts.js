@@ -1,5 +1,5 @@
 // How the feed is doing, and which reference data this build holds.
-import { format } from "date-fns";
+import { format } from "date-fns/format";
 import { StyleSheet, View } from "react-native";
 import { formatCount, formatSpan, joinFacts, NOT_KNOWN } from "../../format.js";
 import { useReferenceSummary } from "../../hooks/useReferenceSummary.js";

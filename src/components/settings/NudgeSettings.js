@@ -2,8 +2,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { UNUSUAL_ABOVE_RANK } from "../../config.js";
 import { countOf } from "../../format.js";
-import { useChangeSettings } from "../../hooks/useChangeSettings.js";
 import { useFollowedAirlines } from "../../hooks/useAirlines.js";
+import { useChangeSettings } from "../../hooks/useChangeSettings.js";
 import { useSettings } from "../../hooks/useRuntime.js";
 import { LowPassField } from "./LowPassField.js";
 import { LinkRow, SettingGroup, SwitchRow } from "./SettingRows.js";

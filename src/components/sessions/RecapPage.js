@@ -1,0 +1,81 @@
+// One session's recap: its summary over its spots, with sharing and deleting.
+import { useNavigation } from "@react-navigation/native";
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
+import { useNames } from "../../hooks/useNames.js";
+import { useSettings, useWorld } from "../../hooks/useRuntime.js";
+import { useDeleteSession } from "../../hooks/useSessions.js";
+import { spacing } from "../../theme.js";
+import { Button } from "../kit/Button.js";
+import { Page } from "../kit/Page.js";
+import { FeedCredit } from "../logbook/FeedCredit.js";
+import { SpotCard } from "../logbook/SpotCard.js";
+import { cardFactsOf } from "./cardFacts.js";
+import { RecapSummary } from "./RecapSummary.js";
+import { SharePreview } from "./SharePreview.js";
+
+export function RecapPage({ recap }) {
+  const { session, closest, spots, detectionCount, spotCount } = recap;
+  const navigation = useNavigation();
+  const { units } = useSettings();
+  const { isDemo } = useWorld();
+  const deleteSession = useDeleteSession();
+  const logged = useMemo(() => (closest ? [closest, ...spots] : spots), [closest, spots]);
+  const names = useNames(logged);
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function remove() {
+    if (await deleteSession({ id: session.id, detectionCount, spotCount })) navigation.goBack();
+  }
+
+  return (
+    <Page
+      hasBack
+      isBare
+      trailing={
+        session.status !== "active" && (
+          <Button
+            kind="danger"
+            icon="trash-outline"
+            label="Delete"
+            spokenLabel="Delete session"
+            onPress={remove}
+            style={styles.delete}
+          />
+        )
+      }
+      footer={
+        <Button
+          kind="filled"
+          icon="share-outline"
+          label="Share card"
+          onPress={() => setIsSharing(true)}
+        />
+      }
+    >
+      <FlashList
+        tabIndex={0}
+        data={spots}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <SpotCard spot={item} names={names} style={styles.spot} />}
+        ListHeaderComponent={<RecapSummary recap={recap} names={names} units={units} />}
+        ListFooterComponent={<FeedCredit items={logged} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+      {isSharing && (
+        <SharePreview
+          facts={cardFactsOf(recap, { names, units, isDemo })}
+          onClose={() => setIsSharing(false)}
+        />
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.open },
+  delete: { borderWidth: 0, paddingHorizontal: spacing.snug },
+  spot: { marginBottom: spacing.tight },
+});
