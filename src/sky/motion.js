@@ -11,7 +11,7 @@ import {
 
 export const KNOT_KM_S = NAUTICAL_MILE_KM / 3600;
 
-const TURN_FADE_S = 12;
+const TURN_FADE_S = 15;
 const SPEED_FADE_S = 12;
 const CLIMB_FADE_S = 60;
 const SETTLED_AFTER_S = 3 * TURN_FADE_S;
@@ -20,14 +20,18 @@ const TIGHTEST_TURN_DEG_S = 7;
 const HARDEST_ACCELERATION_KT_S = 3;
 const STEEPEST_FT_MIN = 6000;
 // Slower changes of track than this are mostly an aircraft wandering about a straight line.
-const WANDER_DEG_S = 0.3;
-const LATE_TURN_SHARE = 0.3;
+const WANDER_DEG_S = 0.4;
+const LATE_TURN_SHARE = 0.2;
 const WILDEST_CHORD_DEG = 45;
 // Velocity is sent apart from position, and is about this much older.
 const TRACK_LAG_S = 1;
 // The rest of a change in ground speed is gusts and rounding.
-const LASTING_ACCELERATION_SHARE = 0.5;
-const CLIMB_MEMORY_S = 3;
+const LASTING_ACCELERATION_SHARE = 0.4;
+const CLIMB_MEMORY_S = 4;
+// Transponders, receivers and the network each delay a position by a varying part of a second.
+const WORST_TIMING_S = 2;
+const TIMING_SHARE = 0.6;
+const TIMING_MEMORY_S = 40;
 // Where two samples integrate a gentle curve best (Gauss–Legendre).
 const EARLY_SAMPLE = 0.2113;
 const LATE_SAMPLE = 0.7887;
@@ -59,9 +63,19 @@ function climbRate(fix, earlier, earlierFtMin, spanS) {
   return (measured * spanS + (earlierFtMin ?? 0) * CLIMB_MEMORY_S) / (spanS + CLIMB_MEMORY_S);
 }
 
+/** Speed is measured far better than time, so the distance flown shows how late a fix is dated. */
+function timingError(fix, earlier, earlierMotion, spanS) {
+  const halfTurn = (wrapSigned((fix.trackDeg ?? 0) - (earlier.trackDeg ?? 0)) * RADIANS) / 2;
+  const arcKm = groundDistanceKm(earlier, fix) * (halfTurn ? halfTurn / Math.sin(halfTurn) : 1);
+  const flightS = arcKm / (((fix.speedKt + earlier.speedKt) / 2) * KNOT_KM_S);
+  const errorS = spanS + (earlierMotion?.aheadS ?? 0) - flightS;
+  const isJitter = Math.abs(errorS) < WORST_TIMING_S;
+  return isJitter ? TIMING_SHARE * errorS * Math.exp(-spanS / TIMING_MEMORY_S) : 0;
+}
+
 /** The rates of change at `fix`, judged against the fix before it and its motion, if any. */
 export function estimateMotion(fix, earlier, earlierMotion) {
-  const motion = { turnDegS: 0, accelerationKtS: 0, climbFtMin: fix.climbFtMin };
+  const motion = { turnDegS: 0, accelerationKtS: 0, aheadS: 0, climbFtMin: fix.climbFtMin };
   if (earlier === null || fix.isOnGround || earlier.isOnGround) return motion;
   const spanS = (fix.at - earlier.at) / SECOND_MS;
   if (spanS < SHORTEST_BASELINE_S) return motion;
@@ -71,6 +85,7 @@ export function estimateMotion(fix, earlier, earlierMotion) {
   if (fix.speedKt !== null && earlier.speedKt !== null) {
     const rate = (fix.speedKt - earlier.speedKt) / spanS;
     motion.accelerationKtS = limit(LASTING_ACCELERATION_SHARE * rate, HARDEST_ACCELERATION_KT_S);
+    if (fix.ageS > 0) motion.aheadS = timingError(fix, earlier, earlierMotion, spanS);
   }
   if (fix.climbFtMin === null && fix.pressureFt !== null && earlier.pressureFt !== null) {
     motion.climbFtMin = climbRate(fix, earlier, earlierMotion?.climbFtMin, spanS);

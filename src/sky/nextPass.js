@@ -1,5 +1,5 @@
 // Whether an aircraft is on its way into view, and how it will pass.
-import { FOOT_M, NEXT_PASS_CONE_DEG, NEXT_PASS_HORIZON_S } from "../config.js";
+import { FOOT_M, LEVEL_FLIGHT_FT_MIN, NEXT_PASS_CONE_DEG, NEXT_PASS_HORIZON_S } from "../config.js";
 import { initialBearingDeg, RADIANS, wrapBearing, wrapSigned } from "./geometry.js";
 import { fadedS, KNOT_KM_S } from "./motion.js";
 import { elevationOf, slantOf, upKmAfter } from "./sightLine.js";
@@ -14,6 +14,16 @@ const CLIMB_LASTS_S = 60;
 const USUAL_DESCENT_KM_S = 0.003;
 // An aircraft that turns faster than this only sweeps past the observer's direction.
 const STEADY_TURN_DEG_S = 0.5;
+const TRUSTED_AT_GROUND_S = 60;
+const TRUSTED_PER_SQUARE_KM_S = 10;
+
+/** How far ahead a course holds: briefly near the ground, where aircraft turn for their runways. */
+function trustedS({ verticalRateFtMin }, upKm, abeamKm) {
+  const isLevel = Math.abs(verticalRateFtMin ?? 0) < LEVEL_FLIGHT_FT_MIN;
+  // Level and aimed overhead, it comes into view even if it strays.
+  if (isLevel && abeamKm < upKm) return Infinity;
+  return TRUSTED_AT_GROUND_S + TRUSTED_PER_SQUARE_KM_S * upKm * upKm;
+}
 
 /** A quick test that spares most of the sky the full forecast. */
 export function mayBeInbound({ fix, rangeKm }, site) {
@@ -25,7 +35,7 @@ export function mayBeInbound({ fix, rangeKm }, site) {
 
 /**
  * The pass that `aircraft` will make, or null if it fails a condition or stays out of view.
- * With `mustBeSure` it must also fly steadily, and come into view with height to spare.
+ * With `mustBeSure` it must also fly steadily, and come into view soon and with height to spare.
  */
 export function forecastPass(track, aircraft, site, settings, mustBeSure) {
   if (track.heightM === null) return null;
@@ -55,6 +65,7 @@ export function forecastPass(track, aircraft, site, settings, mustBeSure) {
   if (inViewS === null) return null;
   const isSure = () =>
     Math.abs(track.motion.turnDegS) <= STEADY_TURN_DEG_S &&
+    inViewS <= trustedS(aircraft, nowUpKm, abeamKm) &&
     firstMoment((seconds) => isInViewIn(seconds, USUAL_DESCENT_KM_S), etaS) !== null;
   if (mustBeSure && !isSure()) return null;
   const upKm = upKmIn(etaS);

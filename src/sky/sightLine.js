@@ -30,7 +30,7 @@ export const upKmAfter = (track, site, seconds) =>
 export function flownS(track, ageS) {
   const seconds = Math.min(ageS, POSITION_LIFETIME_S);
   const creptS = track.shownAheadS + (seconds - track.fix.ageS) * CREEP_SHARE;
-  return track.shownAheadS > 0 && creptS > seconds ? creptS : seconds;
+  return Math.max(seconds + track.motion.aheadS, creptS);
 }
 
 /** The aircraft of a track at `now`, with everything that the views show. */

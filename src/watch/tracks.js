@@ -26,7 +26,7 @@ const newTrack = (fix) => ({
   rangeKm: 0,
   trail: [],
   shown: null,
-  shownAheadS: 0,
+  shownAheadS: -Infinity,
   isEcho: false,
   echoedAt: -Infinity,
   agreeingFixes: 0,
@@ -42,10 +42,10 @@ const newTrack = (fix) => ({
 
 /** Seconds of flight by which the marker last shown is ahead of a new fix, if it can wait so long. */
 function leadS(shown, fix) {
-  if (fix.ageS === 0 || fix.trackDeg === null || !fix.speedKt) return 0;
+  if (fix.ageS === 0 || fix.trackDeg === null || !fix.speedKt) return -Infinity;
   const offTrack = (initialBearingDeg(fix, shown) - fix.trackDeg) * RADIANS;
   const seconds = (groundDistanceKm(fix, shown) * Math.cos(offTrack)) / (fix.speedKt * KNOT_KM_S);
-  return seconds > fix.ageS && seconds < fix.ageS + LONGEST_WAIT_S ? seconds : 0;
+  return seconds < fix.ageS + LONGEST_WAIT_S ? seconds : -Infinity;
 }
 
 /** Names come and go between answers. A squawk or an emergency is never carried over. */
@@ -89,7 +89,7 @@ function advance(track, fix) {
   if (fix.speedKt === null) inheritVelocity(held, fix);
   track.earlierMotion = track.motion;
   track.motion = null;
-  track.shownAheadS = isSamePlace || track.shown === null ? 0 : leadS(track.shown, fix);
+  track.shownAheadS = isSamePlace || track.shown === null ? -Infinity : leadS(track.shown, fix);
   if (!isSamePlace && track.rangeKm <= NEARBY_KM) {
     if (track.trail.push({ lat: held.lat, lon: held.lon }) > TRAIL_POINTS) track.trail.shift();
   }
