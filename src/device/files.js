@@ -1,4 +1,4 @@
-// Choosing a file, and handing a text file to the share sheet.
+// Choosing a file, and handing one to the share sheet.
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -21,14 +21,14 @@ export async function pickFile() {
   return { name: assets[0].name, size: file.size, readBytes: () => file.bytes() };
 }
 
-/** The copy stays until the next share, because Android's receiver may read it later. */
-export async function shareTextFile({ name, text, mimeType, appleType }) {
+/** `contents` is text or bytes. The copy outlasts the sheet, as Android's receiver reads it later. */
+export async function shareFile({ name, contents, mimeType, appleType }) {
   const folder = sharedFolder();
   discard(folder);
   folder.create();
   const file = new File(folder, name);
   file.create();
-  file.write(text);
+  file.write(contents);
   await shareAsync(file.uri, { mimeType, UTI: appleType, dialogTitle: name });
 }
 

@@ -1,4 +1,4 @@
-// Choosing a file, and downloading a text file, in a browser.
+// Choosing a file, and downloading one, in a browser.
 import { getDocumentAsync } from "expo-document-picker";
 
 let downloadUrl = null;
@@ -16,8 +16,8 @@ export function discardSharedFiles() {
   downloadUrl = null;
 }
 
-export async function shareTextFile({ name, text, mimeType }) {
+export async function shareFile({ name, contents, mimeType }) {
   discardSharedFiles();
-  downloadUrl = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  downloadUrl = URL.createObjectURL(new Blob([contents], { type: mimeType }));
   Object.assign(document.createElement("a"), { href: downloadUrl, download: name }).click();
 }

@@ -31,7 +31,6 @@ async function textBatches(database, { table, columns, order }, toText, onProgre
   const { rowids } = await database.getFirstAsync(
     `SELECT json_group_array(rowid) AS rowids FROM (SELECT rowid AS rowid FROM ${table} ORDER BY ${order})`,
   );
-  const ids = JSON.parse(rowids);
   const texts = [];
   const readBatch = async (batch) => {
     const rows = await database.getAllAsync(
@@ -40,8 +39,8 @@ async function textBatches(database, { table, columns, order }, toText, onProgre
     );
     texts.push(toText(rows));
   };
-  await inBatches(ids, readBatch, onProgress);
-  return { texts, count: ids.length };
+  await inBatches(JSON.parse(rowids), readBatch, onProgress);
+  return texts;
 }
 
 async function writeBackup(database, createdAt, onProgress) {
@@ -63,7 +62,7 @@ async function writeBackup(database, createdAt, onProgress) {
     };
     const source = { table, columns: columns.join(), order: "rowid" };
     const progress = stepProgress(onProgress, index, BACKUP_TABLES.length);
-    rowsByTable[table] = (await textBatches(database, source, toText, progress)).texts.join(",\n");
+    rowsByTable[table] = (await textBatches(database, source, toText, progress)).join(",\n");
   }
   return backupText(createdAt, rowsByTable);
 }
@@ -91,12 +90,11 @@ async function mergeBackup(database, backup, onProgress) {
 /** Each `onProgress(share)` is awaited, and must not wait for the logbook. */
 export function createTransfer(queue, clock) {
   return {
-    /** `{ text, count }`, oldest spot first. */
+    /** The text of a CSV file, oldest spot first. */
     exportCsv: (onProgress) =>
       queue.read(async (database) => {
         const source = { table: "spots", columns: "*", order: "sortKey, serial" };
-        const { texts, count } = await textBatches(database, source, csvLines, onProgress);
-        return { text: csvHeader() + texts.join(""), count };
+        return csvHeader() + (await textBatches(database, source, csvLines, onProgress)).join("");
       }),
 
     /** What importing `readSpotFile`'s spots would add: `{ fresh, newTailCount, newTypeCount }`. */

@@ -13,6 +13,7 @@ import { RecapScreen } from "./RecapScreen.js";
 import { SessionsScreen } from "./SessionsScreen.js";
 import { SettingsScreen } from "./SettingsScreen.js";
 import { SkyScreen } from "./SkyScreen.js";
+import { TransferScreen } from "./TransferScreen.js";
 import { SpotScreen } from "./SpotScreen.js";
 
 export const tabRoutes = [
@@ -48,6 +49,7 @@ export const stackRoutes = [
   { name: "Diagnostics", component: DiagnosticsScreen },
   { name: "Recap", component: RecapScreen },
   { name: "Credits", component: CreditsScreen },
+  { name: "Transfer", component: TransferScreen },
   // A native modal would cover the toast and the confirmation sheet on iOS.
   { name: "Finder", component: FinderScreen, options: { animation: "slide_from_bottom" } },
 ];

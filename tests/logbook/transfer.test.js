@@ -14,7 +14,7 @@ const { dumpTables, fileOf, fillLogbook, importCsv, NOON, openTestLogbook, sight
 let logbook, database, clock;
 beforeEach(async () => ({ logbook, database, clock } = await openTestLogbook()));
 
-const exported = async (from = logbook) => (await from.transfer.exportCsv()).text;
+const exported = (from = logbook) => from.transfer.exportCsv();
 const restore = async (text) => logbook.transfer.restoreBackup(await readBackupFile(fileOf(text)));
 
 describe("CSV", () => {

@@ -1,0 +1,111 @@
+// What a CSV would add, after each row that it cannot add and why.
+import { FlashList } from "@shopify/flash-list";
+import { useMemo } from "react";
+import { View } from "react-native";
+import { aircraftLabel, countOf, formatCount, joinFacts } from "../../format.js";
+import { useStyles } from "../../hooks/usePalette.js";
+import { spacing } from "../../theme.js";
+import { AppText } from "../kit/AppText.js";
+import { CountStrip } from "../kit/Facts.js";
+import { GroupHeading, PageHeading } from "../kit/Headings.js";
+import { formatDay } from "../logbook/logWords.js";
+import { TransferStep } from "./TransferStep.js";
+import { previewNotes } from "./transferWords.js";
+
+const section = (title, items, toLine) =>
+  items.length === 0 ? [] : [{ heading: title, count: items.length }].concat(items.map(toLine));
+
+const rowLine = (tone) => (problem) => ({ problem, tone });
+
+const linesOf = ({ rejected, omissions, fresh }) =>
+  [
+    section("Rejected rows", rejected, rowLine("danger")),
+    section("Read without a detail", omissions, rowLine("accent")),
+    section("To be added", fresh, (spot) => ({ spot })),
+  ].flat();
+
+const wordsOf = ({ problem, spot }) =>
+  problem
+    ? { title: `Row ${formatCount(problem.row)}`, detail: problem.reason }
+    : {
+        title: spot.registration ?? aircraftLabel(spot),
+        detail: joinFacts(spot.typeCode, formatDay(spot.day), spot.note),
+      };
+
+function PreviewLine({ line }) {
+  const styles = useStyles(stylesFor);
+  if (line.heading) return <GroupHeading title={line.heading} count={formatCount(line.count)} />;
+  const { title, detail } = wordsOf(line);
+  return (
+    <View accessible style={styles.line}>
+      <AppText variant="bodyStrong" tone={line.tone}>
+        {title}
+      </AppText>
+      <AppText variant="small" tone="secondaryText">
+        {detail}
+      </AppText>
+    </View>
+  );
+}
+
+const renderLine = ({ item }) => <PreviewLine line={item} />;
+const kindOf = ({ heading }) => (heading ? "heading" : "line");
+
+function PreviewSummary({ stage }) {
+  const styles = useStyles(stylesFor);
+  const { file, fresh, rejected, newTailCount, newTypeCount } = stage;
+  const counts = [
+    { label: "New tails", value: newTailCount },
+    { label: "New types", value: newTypeCount },
+    { label: "Rejected", value: rejected.length },
+  ];
+  return (
+    <>
+      <PageHeading
+        label="Import"
+        title={fresh.length > 0 ? `${countOf(fresh.length, "spot")} to add` : "Nothing to add"}
+        explanation={file.name}
+      />
+      <CountStrip counts={counts} />
+      {previewNotes(stage).map((note) => (
+        <AppText key={note} variant="note" tone="secondaryText" style={styles.note}>
+          {note}
+        </AppText>
+      ))}
+    </>
+  );
+}
+
+export function ImportPreview({ transfer }) {
+  const styles = useStyles(stylesFor);
+  const { stage, importSpots } = transfer;
+  const lines = useMemo(() => linesOf(stage), [stage]);
+  const count = stage.fresh.length;
+  return (
+    <TransferStep
+      isBare
+      transfer={transfer}
+      action={count > 0 && { label: `Add ${countOf(count, "spot")}`, onPress: importSpots }}
+      leaveLabel={count > 0 ? "Cancel" : "Close"}
+    >
+      <FlashList
+        tabIndex={0}
+        data={lines}
+        renderItem={renderLine}
+        getItemType={kindOf}
+        ListHeaderComponent={<PreviewSummary stage={stage} />}
+        contentContainerStyle={styles.content}
+      />
+    </TransferStep>
+  );
+}
+
+const stylesFor = (palette) => ({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.open },
+  note: { marginTop: spacing.tight },
+  line: {
+    paddingVertical: spacing.tight,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+  },
+});
