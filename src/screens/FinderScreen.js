@@ -1,6 +1,7 @@
 // The Finder: points the phone, and so the eye, at one aircraft.
 import { ScrollView, View } from "react-native";
 import { ArrowGuide } from "../components/finder/ArrowGuide.js";
+import { FinderMiddle } from "../components/finder/FinderMiddle.js";
 import { TextGuide } from "../components/finder/TextGuide.js";
 import { AppText } from "../components/kit/AppText.js";
 import { Button, RoundButton } from "../components/kit/Button.js";
@@ -60,12 +61,12 @@ export function FinderScreen({ navigation, route }) {
         {isAiming && <ArrowGuide aircraft={aircraft} guidance={guidance} />}
         {!isAiming && !isGone && <TextGuide aircraft={aircraft} reason={obstacle ?? sensors} />}
         {isGone && (
-          <View style={styles.gone}>
+          <FinderMiddle>
             <Notice
               headline="This aircraft has left the feed"
               explanation="It has landed, or flown out of range. If you saw it, you can still log it."
             />
-          </View>
+          </FinderMiddle>
         )}
         {!isDemo && (
           <AppText variant="tag" tone="secondaryText" isCentred style={styles.credit}>
@@ -83,5 +84,4 @@ const stylesFor = (palette) => ({
   found: { backgroundColor: palette.onTarget },
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.tight },
   credit: { marginTop: spacing.tight },
-  gone: { flexGrow: 1, justifyContent: "center" },
 });

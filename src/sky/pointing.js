@@ -6,7 +6,7 @@ const FLAT_WITHIN_DEG = 30;
 // So near the target, the direction of what remains is only the tremble of a hand.
 const CENTRED_WITHIN_DEG = 2;
 
-const dot = (one, other) => one[0] * other[0] + one[1] * other[1] + one[2] * other[2];
+const dotProduct = (one, other) => one[0] * other[0] + one[1] * other[1] + one[2] * other[2];
 export const cross = (one, other) => [
   one[1] * other[2] - one[2] * other[1],
   one[2] * other[0] - one[0] * other[2],
@@ -14,7 +14,7 @@ export const cross = (one, other) => [
 ];
 const mix = (from, to, share) => from + (to - from) * share;
 const clamp = (value, least, most) => Math.max(least, Math.min(most, value));
-const ramp = (value, zeroAt, oneAt) => clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1);
+const fadeBetween = (value, zeroAt, oneAt) => clamp((value - zeroAt) / (oneAt - zeroAt), 0, 1);
 const angleDeg = (opposite, adjacent) => Math.atan2(opposite, adjacent) / RADIANS;
 
 function unit(vector) {
@@ -66,7 +66,7 @@ export function guide({ aim, top }, { bearingDeg, elevationDeg }) {
     Math.cos(bearingDeg * RADIANS) * Math.cos(elevationDeg * RADIANS),
     Math.sin(elevationDeg * RADIANS),
   ];
-  const [across, above, before] = [right, top, aim].map((axis) => dot(target, axis));
+  const [across, above, before] = [right, top, aim].map((axis) => dotProduct(target, axis));
   const offDeg = angleDeg(Math.hypot(across, above), before);
 
   // The shortest way, as the screen sees it. It is right in every pose, straight overhead too.
@@ -75,18 +75,18 @@ export function guide({ aim, top }, { bearingDeg, elevationDeg }) {
 
   // The shortest way to something behind you leads over your head. People turn, then tilt.
   const facing = [-right[1], right[0], 0];
-  const tiltDeg = angleDeg(aim[2], dot(aim, facing));
+  const tiltDeg = angleDeg(aim[2], dotProduct(aim, facing));
   const turnAndTilt = {
     right: wrapSigned(bearingDeg - angleDeg(facing[0], facing[1])),
     up: elevationDeg - tiltDeg,
   };
   // Turning suits a far target that has a clear bearing, and a phone held the right way up.
   const turning = Math.min(
-    ramp(offDeg, 15, 45),
-    ramp(elevationDeg, 85, 65),
-    ramp(Math.abs(right[2]), 0.7, 0.4),
-    ramp(tiltDeg, 85, 65),
-    ramp(tiltDeg, -110, -95),
+    fadeBetween(offDeg, 15, 45),
+    fadeBetween(elevationDeg, 85, 65),
+    fadeBetween(Math.abs(right[2]), 0.7, 0.4),
+    fadeBetween(tiltDeg, 85, 65),
+    fadeBetween(tiltDeg, -110, -95),
   );
 
   const rightDeg = mix(shortest.right, turnAndTilt.right, turning);

@@ -1,12 +1,12 @@
 // Guidance with a working compass: the arrow, and how far to move the phone.
-import { View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { formatDegrees, formatLook } from "../../format.js";
-import { useStyles, useTextScale } from "../../hooks/usePalette.js";
+import { useTextScale } from "../../hooks/usePalette.js";
 import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
 import { CountStrip } from "../kit/Facts.js";
 import { FinderDial } from "./FinderDial.js";
+import { FinderMiddle } from "./FinderMiddle.js";
 
 // The height of the heading, the figures and the footer, and how much of it grows with the text.
 const OTHER_PARTS_PT = 430;
@@ -27,39 +27,25 @@ const move = (degrees, forward, backward) => ({
 });
 
 export function ArrowGuide({ aircraft, guidance }) {
-  const styles = useStyles(stylesFor);
   const size = useDialSize();
   const { rightDeg, upDeg, arrowDeg, isOnTarget } = guidance;
   return (
     <>
-      <View style={styles.middle}>
+      <FinderMiddle>
         <FinderDial arrowDeg={arrowDeg} isOnTarget={isOnTarget} size={size} />
-        <View style={styles.words}>
-          <AppText
-            aria-live="polite"
-            variant="heading"
-            tone={isOnTarget ? "onTarget" : "text"}
-            isCentred
-          >
-            {isOnTarget ? "On target" : "Follow the arrow"}
-          </AppText>
-          <AppText variant="note" tone="secondaryText" isCentred>
-            {isOnTarget ? formatLook(aircraft) : "Aim the phone like a camera."}
-          </AppText>
-        </View>
-      </View>
+        <AppText
+          aria-live="polite"
+          variant="heading"
+          tone={isOnTarget ? "onTarget" : "text"}
+          isCentred
+        >
+          {isOnTarget ? "On target" : "Follow the arrow"}
+        </AppText>
+        <AppText variant="note" tone="secondaryText" isCentred>
+          {isOnTarget ? formatLook(aircraft) : "Aim the phone like a camera."}
+        </AppText>
+      </FinderMiddle>
       <CountStrip counts={[move(rightDeg, "Right", "Left"), move(upDeg, "Up", "Down")]} />
     </>
   );
 }
-
-const stylesFor = () => ({
-  middle: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.base,
-    paddingBottom: spacing.base,
-  },
-  words: { gap: spacing.hair },
-});

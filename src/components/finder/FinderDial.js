@@ -3,6 +3,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line, Path } from "react-native-svg";
 import { usePalette } from "../../hooks/usePalette.js";
+import { spacing } from "../../theme.js";
 
 const VIEW_BOX = "-100 -100 200 200";
 const TICKS_DEG = Array.from({ length: 36 }, (_, index) => index * 10);
@@ -46,7 +47,7 @@ const Arrow = memo(function Arrow({ colour }) {
 export function FinderDial({ arrowDeg, isOnTarget, size }) {
   const palette = usePalette();
   return (
-    <View aria-hidden style={{ width: size, height: size }}>
+    <View aria-hidden style={{ width: size, height: size, marginBottom: spacing.snug }}>
       <Ring isOnTarget={isOnTarget} />
       <View
         testID="finder-arrow"

@@ -1,10 +1,8 @@
 // Guidance in words, for when an arrow would mislead, with the reason and what to do about it.
-import { View } from "react-native";
 import { formatLook } from "../../format.js";
-import { useStyles } from "../../hooks/usePalette.js";
-import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
 import { Caution } from "../kit/Notices.js";
+import { FinderMiddle } from "./FinderMiddle.js";
 
 const CALIBRATE = "move the phone in a figure of eight, away from cars, magnets and metal.";
 const REASONS = {
@@ -16,10 +14,9 @@ const REASONS = {
 
 /** `reason` is a key of REASONS. With any other, such as "starting", the words stand alone. */
 export function TextGuide({ aircraft, reason }) {
-  const styles = useStyles(stylesFor);
   return (
     <>
-      <View style={styles.middle}>
+      <FinderMiddle>
         <AppText variant="label" tone="accent">
           {reason === "frozen" ? "Last reported" : "Where to look"}
         </AppText>
@@ -29,18 +26,8 @@ export function TextGuide({ aircraft, reason }) {
         <AppText variant="explanation" tone="secondaryText" isCentred>
           A fist at arm’s length covers about 10°.
         </AppText>
-      </View>
+      </FinderMiddle>
       {REASONS[reason] && <Caution icon="compass-outline" message={REASONS[reason]} />}
     </>
   );
 }
-
-const stylesFor = () => ({
-  middle: {
-    flexGrow: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: spacing.tight,
-    paddingVertical: spacing.wide,
-  },
-});
