@@ -12,18 +12,20 @@ const storage = () => new ExtensionStorage(sessionModule().appGroup());
 
 let lastReload = null;
 
+// What the user has just done shows at once: a session that starts or ends, or a spot.
+const deservesReload = (state) =>
+  foreground.getSnapshot() ||
+  lastReload === null ||
+  Date.now() - lastReload.time >= BACKGROUND_RELOAD_MS ||
+  state?.sessionId !== lastReload.state?.sessionId ||
+  (state?.isLogged && state.hex === lastReload.state?.hex && !lastReload.state.isLogged);
+
 export const homeWidget = {
   read: async () => JSON.parse(storage().get(STATE_KEY) ?? "null"),
   async write(state) {
     storage().set(STATE_KEY, state && JSON.stringify(state));
-    const reload = { time: Date.now(), sessionId: state?.sessionId };
-    const mustWait =
-      !foreground.getSnapshot() &&
-      lastReload !== null &&
-      reload.sessionId === lastReload.sessionId &&
-      reload.time - lastReload.time < BACKGROUND_RELOAD_MS;
-    if (mustWait) return;
-    lastReload = reload;
+    if (!deservesReload(state)) return;
+    lastReload = { time: Date.now(), state };
     ExtensionStorage.reloadWidget();
   },
 };

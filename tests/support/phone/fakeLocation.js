@@ -1,0 +1,54 @@
+// expo-location and expo-task-manager, with the refusals that their native sources make.
+import { mapValues } from "./fakeProcess.js";
+
+export const fixOf = ({ position }) => ({
+  timestamp: Date.now(),
+  coords: {
+    latitude: position.lat,
+    longitude: position.lon,
+    altitude: position.altitudeM ?? null,
+    accuracy: 5,
+    altitudeAccuracy: -1,
+  },
+});
+
+export function fakeLocation(phone, run) {
+  const permission = () => ({
+    granted: phone.allows.location,
+    status: phone.allows.location ? "granted" : "denied",
+  });
+
+  const calls = {
+    hasServicesEnabledAsync: () => true,
+    getForegroundPermissionsAsync: permission,
+    requestForegroundPermissionsAsync() {
+      phone.questions.push("location");
+      return permission();
+    },
+    getLastKnownPositionAsync: () => null,
+    watchPositionAsync(_options, onFix) {
+      onFix(fixOf(phone));
+      return run.listen("fix", onFix);
+    },
+    watchHeadingAsync: (onHeading) => run.listen("heading", onHeading),
+    startLocationUpdatesAsync(taskName, options) {
+      if (!phone.allows.location || !phone.allows.backgroundUpdates) {
+        throw new Error("Not authorized to use background location services.");
+      }
+      if (phone.isAndroid && !(phone.isInFront && options.foregroundService)) {
+        throw new Error("Couldn't start the foreground service.");
+      }
+      phone.locationUpdates = { taskName, options };
+    },
+    hasStartedLocationUpdatesAsync: (taskName) => phone.locationUpdates?.taskName === taskName,
+    stopLocationUpdatesAsync(taskName) {
+      if (phone.locationUpdates?.taskName !== taskName) throw new Error("Task not found.");
+      phone.locationUpdates = null;
+    },
+  };
+
+  return {
+    "expo-location": { ...mapValues(calls, run.native), Accuracy: { Balanced: 3, High: 4 } },
+    "expo-task-manager": { defineTask: (name, task) => void run.tasks.set(name, task) },
+  };
+}
