@@ -1,4 +1,5 @@
 // The one running app, joined to the device. Screens and background tasks both start here.
+import { discardSharedFiles } from "../device/files";
 import { foreground } from "../device/foreground.js";
 import { askForLocation } from "../device/location";
 import { openReferenceDatabase } from "../device/referenceDatabase";
@@ -93,6 +94,7 @@ async function openRuntime() {
       await leaveDemo();
       await live.engine.stopSession();
       await live.logbook.clear();
+      discardSharedFiles();
       await eraseSettings();
       settings.set(defaultSettings);
       // Last, when nothing polls any more that could draw the widget again.

@@ -6,7 +6,8 @@ import { corners, spacing, TOUCH_TARGET_PT } from "../../theme.js";
 import { AppText, scaledTextStyle } from "./AppText.js";
 
 /** `counter` stands opposite the label. A search box may hide its label. */
-export function Field({ label, isLabelHidden, hint, error, counter, style, onBlur, ...input }) {
+export function Field(props) {
+  const { label, isLabelHidden, hint, error, counter, style, onFocus, onBlur, ...input } = props;
   const styles = useStyles(stylesFor);
   const palette = usePalette();
   const [hasFocus, setHasFocus] = useState(false);
@@ -29,7 +30,10 @@ export function Field({ label, isLabelHidden, hint, error, counter, style, onBlu
         aria-invalid={Boolean(error)}
         placeholderTextColor={palette.secondaryText}
         keyboardAppearance={palette.scheme}
-        onFocus={() => setHasFocus(true)}
+        onFocus={(event) => {
+          setHasFocus(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setHasFocus(false);
           onBlur?.(event);
