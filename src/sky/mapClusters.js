@@ -2,7 +2,7 @@
 import Supercluster from "supercluster";
 import { CLOSEST_KM_PER_PT } from "./mapCamera.js";
 
-const GATHERING_PT = 28;
+const GATHERING_PT = 30;
 // Two aircraft that cross stay two aircraft.
 const FEWEST_MEMBERS = 3;
 const NO_CLUSTERS_KM_PER_PT = CLOSEST_KM_PER_PT * 2;

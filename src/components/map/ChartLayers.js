@@ -6,6 +6,7 @@ import {
   aircraftLayers,
   circlePath,
   clusterLayers,
+  FINE_PT,
   homeLayers,
   linePath,
   LOOKS,
@@ -13,15 +14,15 @@ import {
   selectionLayers,
 } from "./markerShapes.js";
 
-const FINE_PT = 0.6;
+const OUTLINED_RUNWAY_PT = 2.8;
 const AIRSTRIP_RADIUS_PT = 3;
 
 const linesPath = (lines) => lines.map(linePath).join("");
 
 export const PrintedChart = memo(function PrintedChart({ chart }) {
   const palette = usePalette();
-  const { centre, radiusPt, rings, airports } = chart;
-  const runways = airports.flatMap((airport) => airport.runways.map(({ ends }) => ends));
+  const { centre, radiusPt, rings, airports, runwayWidthPt } = chart;
+  const runways = linesPath(airports.flatMap((airport) => airport.runways.map(({ ends }) => ends)));
   const airstrips = airports.filter((airport) => airport.runways.length === 0);
   const layers = [
     { d: linesPath(chart.spokes), stroke: palette.hairline, strokeWidth: FINE_PT },
@@ -38,24 +39,29 @@ export const PrintedChart = memo(function PrintedChart({ chart }) {
       strokeWidth: FINE_PT,
       strokeDasharray: [2, 5],
     },
-    { d: linesPath(runways), stroke: palette.positive, strokeWidth: chart.runwayWidthPt },
+    { d: runways, stroke: palette.positive, strokeWidth: runwayWidthPt },
+    // A wide runway is only outlined, so that an aircraft on it stands out.
+    runwayWidthPt >= OUTLINED_RUNWAY_PT && {
+      d: runways,
+      stroke: palette.pressed,
+      strokeWidth: runwayWidthPt - 2 * FINE_PT,
+    },
     {
       d: airstrips.map(({ at }) => circlePath(at, AIRSTRIP_RADIUS_PT)).join(""),
       stroke: palette.positive,
     },
     ...homeLayers(centre, palette),
-  ];
+  ].filter(Boolean);
   return (
     <Acetate view={chart.view} testID="map-chart">
       <Paths layers={layers} />
-      <Labels labels={chart.labels} />
     </Acetate>
   );
 });
 
 export const Traffic = memo(function Traffic({ view, traffic }) {
   const palette = usePalette();
-  const { marks, clusters, labels, selected, trail, ahead, pathTone } = traffic;
+  const { marks, clusters, labels, chartLabels, selected, trail, ahead, pathTone } = traffic;
   const stroke = palette[pathTone];
   const paths = [
     { testID: "map-trail", d: linePath(trail), stroke, ...PATH_STROKES.trail },
@@ -78,9 +84,11 @@ export const Traffic = memo(function Traffic({ view, traffic }) {
     );
   return (
     <Acetate view={view} testID="map-traffic">
-      <Paths layers={[...paths, ...aircraftOf(false), ...discs]} />
+      <Paths layers={paths} />
+      <Labels labels={[...chartLabels, ...labels.filter(({ mustShow }) => !mustShow)]} />
+      <Paths layers={[...aircraftOf(false), ...discs]} />
       <ClusterCounts clusters={clusters} />
-      <Labels labels={labels} />
+      <Labels labels={labels.filter(({ mustShow }) => mustShow)} />
       {selected && <Paths layers={selectionLayers(selected, palette)} />}
       <Paths layers={aircraftOf(true)} />
     </Acetate>

@@ -5,6 +5,7 @@ import Svg, { Path, Rect, Text as SvgText } from "react-native-svg";
 import { usePalette } from "../../hooks/usePalette.js";
 import { corners, textStyles } from "../../theme.js";
 import { OVERSCAN_PT } from "./chartScene.js";
+import { MAP_TEXT_STYLES } from "./lettering.js";
 import { pathPoint } from "./markerShapes.js";
 
 // From the middle of a line of capitals down to its baseline.
@@ -41,7 +42,7 @@ export const Words = memo(function Words({ text, x, y, anchor, variant, fontSize
       x={x}
       y={y + fontSize * BASELINE_EM}
       textAnchor={anchor}
-      fontFamily={textStyles[variant].fontFamily}
+      fontFamily={MAP_TEXT_STYLES[variant].fontFamily}
       fontSize={fontSize}
       fill={usePalette()[tone]}
     >

@@ -33,7 +33,8 @@ export function MapHint() {
 /** `title` says why this aircraft is shown. */
 export function MapCard({ aircraft, title, units, isGrey, isSpotted, onOpen }) {
   const styles = useStyles(stylesFor);
-  const lineLimit = useIsLargeText() ? undefined : 1;
+  const isLargeText = useIsLargeText();
+  const lineLimit = isLargeText ? undefined : 1;
   const { markSpotted } = useSpotting();
   const name = aircraftLabel(aircraft);
   const [news] = tagsOf(aircraft);
@@ -47,29 +48,33 @@ export function MapCard({ aircraft, title, units, isGrey, isSpotted, onOpen }) {
         style={styles.open}
       >
         <AppText variant="narrowLabel" tone={toned("accent")} numberOfLines={lineLimit}>
-          {joinFacts(title, routeCodes(aircraft.route))}
+          {joinFacts(title, !isLargeText && routeCodes(aircraft.route))}
           {news && (
             <AppText variant="narrowLabel" tone={toned(news.tone)}>
               {` · ${news.label}`}
             </AppText>
           )}
         </AppText>
-        <AppText variant="bodyStrong" tone={toned("text")} numberOfLines={lineLimit}>
-          {name}
-          <AppText variant="small" tone="secondaryText">{`  ${typeLabel(aircraft)}`}</AppText>
-        </AppText>
-        <AppText variant="note" tone={toned("text")}>
-          {lookSentence(aircraft)}
-        </AppText>
+        <View style={!isLargeText && styles.columns}>
+          <View style={!isLargeText && styles.words}>
+            <AppText variant="bodyStrong" tone={toned("text")} numberOfLines={lineLimit}>
+              {name}
+              <AppText variant="small" tone="secondaryText">{`  ${typeLabel(aircraft)}`}</AppText>
+            </AppText>
+            <AppText variant="note" tone={toned("text")}>
+              {lookSentence(aircraft)}
+            </AppText>
+          </View>
+          <View style={isLargeText ? styles.figuresBelow : styles.figures}>
+            <AppText variant="figure" tone={toned("text")}>
+              {formatAltitude(aircraft.altFt, units)}
+            </AppText>
+            <AppText variant="figure" tone={toned("text")}>
+              {estimated(aircraft, formatDistance(aircraft.distanceKm, units))}
+            </AppText>
+          </View>
+        </View>
       </Tappable>
-      <View style={styles.figures} aria-hidden>
-        <AppText variant="figure" tone={toned("text")}>
-          {formatAltitude(aircraft.altFt, units)}
-        </AppText>
-        <AppText variant="figure" tone={toned("text")}>
-          {estimated(aircraft, formatDistance(aircraft.distanceKm, units))}
-        </AppText>
-      </View>
       <RoundButton
         icon={isSpotted ? "checkmark" : "eye-outline"}
         tone={isSpotted ? "positive" : "text"}
@@ -96,5 +101,8 @@ const stylesFor = () => ({
     paddingLeft: spacing.gutter,
     paddingVertical: spacing.tight,
   },
-  figures: { alignItems: "flex-end" },
+  columns: { flexDirection: "row", alignItems: "center", gap: spacing.tight },
+  words: { flex: 1 },
+  figures: { alignItems: "flex-end", gap: spacing.hair / 2 },
+  figuresBelow: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.base },
 });

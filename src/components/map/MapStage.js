@@ -1,10 +1,12 @@
 // The map itself: builds one scene, hands it to a renderer, and answers taps on it.
-import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef } from "react";
+import { useCallback, useDeferredValue, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { googleMaps } from "../../device/googleMaps";
 import { useTextScale } from "../../hooks/usePalette.js";
 import { useSettings } from "../../hooks/useRuntime.js";
 import { openingCamera } from "../../sky/mapCamera.js";
 import { ChartMap } from "./ChartMap.js";
 import { buildChart } from "./chartScene.js";
+import { GoogleMap } from "./GoogleMap.js";
 import { controlsBox, MapControls } from "./MapControls.js";
 import { SpokenMarkers } from "./SpokenMarkers.js";
 import { buildTraffic, pickAt } from "./trafficScene.js";
@@ -13,6 +15,16 @@ import { useMapCamera } from "./useMapCamera.js";
 
 // Larger words would hide the aircraft. The card beneath the map grows all the way.
 const MOST_TEXT_SCALE = 1.3;
+// Google's map ends short of the poles, and stretches badly before that.
+const GOOGLE_REACH_DEG = 80;
+
+function useTraffic(chart, moment) {
+  const [build] = useState(() => {
+    let previous = null;
+    return (...inputs) => (previous = buildTraffic(...inputs, previous));
+  });
+  return useMemo(() => build(chart, moment), [build, chart, moment]);
+}
 
 /** The handlers never change, so that the gestures need not be rebuilt each second. */
 function useChoosing(scene) {
@@ -50,13 +62,18 @@ export function MapStage({ moment, size, overlay, isShown, onSelect }) {
     const covered = [controlsBox(lens), overlay].filter(Boolean);
     return buildChart({ view: lens.view, home, radiusKm, units, airports, covered, textScale });
   }, [lens, overlay, home, radiusKm, units, airports, textScale]);
-  const traffic = useMemo(() => buildTraffic(chart, moment), [chart, moment]);
+  const traffic = useTraffic(chart, moment);
   const spoken = useDeferredValue(traffic, null);
   const { onTap, onChoose } = useChoosing({ traffic, lens, onSelect });
+  const scene = { chart, traffic, lens, isShown, onTap };
 
   return (
     <>
-      <ChartMap chart={chart} traffic={traffic} lens={lens} isShown={isShown} onTap={onTap} />
+      {googleMaps && Math.abs(home.lat) <= GOOGLE_REACH_DEG ? (
+        <GoogleMap {...scene} onChoose={onChoose} />
+      ) : (
+        <ChartMap {...scene} />
+      )}
       <MapControls lens={lens} />
       {spoken && (
         <SpokenMarkers view={lens.view} traffic={spoken} units={units} onChoose={onChoose} />

@@ -85,7 +85,7 @@ export function SkyMap(props) {
 }
 
 const stylesFor = (palette) => ({
-  fill: { flex: 1 },
+  fill: { flex: 1, borderTopWidth: 1, borderColor: palette.hairline },
   map: {
     flex: 1,
     overflow: "hidden",

@@ -17,7 +17,7 @@ export const OVERSCAN_PT = 96;
 
 const RING_STEPS = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50];
 const LEAST_RING_GAP_PT = 44;
-const RING_LABEL_BEARINGS_DEG = [135, 225, 45, 315];
+const RING_LABEL_BEARINGS_DEG = [195, 165, 15, 345];
 const COMPASS_POINTS = { 0: "N", 90: "E", 180: "S", 270: "W" };
 const SPOKE_STEP_DEG = 30;
 const TICK_LENGTHS_PT = [
@@ -27,7 +27,8 @@ const TICK_LENGTHS_PT = [
 ];
 // On a smaller circle the finest ticks blur, and the figures crowd the compass points.
 const FINE_RIM_FROM_PT = 110;
-const RIM_WORDS_PT = 19;
+const COMPASS_POINT_GAP_PT = 17;
+const BEARING_GAP_PT = 20;
 const SHOWN_WITHIN_KM_PER_PT = { large: Infinity, medium: 0.3, small: 0.06 };
 const RUNWAY_WIDTH_KM = 0.045;
 const THINNEST_RUNWAY_PT = 1.4;
@@ -36,7 +37,6 @@ const RUNWAY_NAME_GAP_PT = 15;
 const APPROACH_KM = 6;
 const APPROACHES_WITHIN_KM_PER_PT = 0.1;
 
-const smallPrint = (text) => [{ text, variant: "tag", tone: "secondaryText" }];
 const bearingsEvery = (stepDeg) =>
   Array.from({ length: 360 / stepDeg }, (_, index) => index * stepDeg);
 const middleOf = ({ width, height }) => ({ x: width / 2, y: height / 2 });
@@ -71,11 +71,11 @@ function letterRim(lettering, centre, radiusPt) {
     const point = COMPASS_POINTS[bearingDeg];
     lettering.place({
       key: `bearing ${bearingDeg}`,
-      at: along(centre, bearingDeg, radiusPt + RIM_WORDS_PT),
+      at: along(centre, bearingDeg, radiusPt + (point ? COMPASS_POINT_GAP_PT : BEARING_GAP_PT)),
       sides: CENTRED,
       lines: point
         ? [{ text: point, variant: "explanation", tone: "accent" }]
-        : smallPrint(`${bearingDeg}°`),
+        : [{ text: `${bearingDeg}°`, variant: "chartNote", tone: "accent" }],
     });
   }
 }
@@ -89,7 +89,12 @@ function letterRings(lettering, view, centre, rings) {
   for (const { text, radiusPt } of rings) {
     bearings.some((bearingDeg) => {
       const at = along(centre, bearingDeg, radiusPt);
-      const wish = { key: `ring ${text}`, at, sides: CENTRED, lines: smallPrint(text) };
+      const wish = {
+        key: `ring ${text}`,
+        at,
+        sides: CENTRED,
+        lines: [{ text, variant: "chartNote", tone: "accent" }],
+      };
       return isOnScreen(view, at) && lettering.place(wish);
     });
   }
@@ -131,7 +136,7 @@ function approachesOf(view, airports) {
 function letterAirport(lettering, { code, size, at, runways }, index) {
   // The code stands clear of the runways, and of the cluster that gathers on a busy airport.
   const reaches = runways.flatMap(({ ends }) => ends.map(({ y }) => Math.abs(y - at.y)));
-  const reachPt = Math.max(size === "large" ? CLUSTER_RADIUS_PT : HOME_RADIUS_PT, ...reaches);
+  const reachPt = Math.max(size === "large" ? CLUSTER_RADIUS_PT + 3 : HOME_RADIUS_PT, ...reaches);
   const lines = [{ text: code, variant: "narrowLabel", tone: "positive" }];
   if (code) {
     const key = `airport ${index}`;
@@ -146,7 +151,7 @@ function letterAirport(lettering, { code, size, at, runways }, index) {
         key: `runway ${index} ${runway.name} ${end}`,
         at: along(threshold.at, threshold.outwardDeg, RUNWAY_NAME_GAP_PT),
         sides: CENTRED,
-        lines: smallPrint(names[end]),
+        lines: [{ text: names[end], variant: "tag", tone: "positive" }],
       });
     });
   }
@@ -158,10 +163,10 @@ export function buildChart({ view, home, radiusKm, units, airports, covered, tex
   const radiusPt = radiusKm / view.kmPerPt;
   const rings = ringsOf(view, centre, radiusKm, units);
   const shownAirports = airportsOf(view, home, airports);
-  const homeBox = boxAround(centre, HOME_RADIUS_PT);
+  const obstacles = [...covered, boxAround(centre, HOME_RADIUS_PT)];
   const lettering = createLettering({
-    bounds: { left: 0, top: 0, right: view.width, bottom: view.height },
-    obstacles: [...covered, homeBox],
+    view,
+    obstacles,
     textScale,
   });
 
@@ -186,7 +191,7 @@ export function buildChart({ view, home, radiusKm, units, airports, covered, tex
     approaches: approachesOf(view, shownAirports),
     runwayWidthPt: Math.max(THINNEST_RUNWAY_PT, RUNWAY_WIDTH_KM / view.kmPerPt),
     labels: lettering.labels,
-    obstacles: [...covered, homeBox, ...lettering.labels.map(({ box }) => box)],
+    obstacles,
     textScale,
   };
 }

@@ -1,6 +1,12 @@
 // Finds room for the map's words. A box is `{ left, top, right, bottom }` in points.
 import { textStyles } from "../../theme.js";
 
+/** The type scale, and the small italic in which a chart prints its own figures. */
+export const MAP_TEXT_STYLES = {
+  ...textStyles,
+  chartNote: { ...textStyles.note, fontSize: textStyles.tag.fontSize },
+};
+
 // Text cannot be measured before it is drawn, so widths are reckoned, in ems, on the wide side.
 const NARROW_GLYPHS = /[\s.,:·1Iijlrt]/g;
 const WIDE_GLYPHS = /[MWm]/g;
@@ -35,11 +41,17 @@ export const overlaps = (one, other) =>
   one.top < other.bottom &&
   other.top < one.bottom;
 
-const holds = (outer, inner) =>
-  inner.left >= outer.left &&
-  inner.right <= outer.right &&
-  inner.top >= outer.top &&
-  inner.bottom <= outer.bottom;
+const isWithin = (view, { left, top, right, bottom }) =>
+  left >= 0 && top >= 0 && right <= view.width && bottom <= view.height;
+
+const sharedArea = (one, other) =>
+  Math.max(0, Math.min(one.right, other.right) - Math.max(one.left, other.left)) *
+  Math.max(0, Math.min(one.bottom, other.bottom) - Math.max(one.top, other.top));
+
+function leastCovering(choices, boxes) {
+  const areas = choices.map(({ box }) => boxes.reduce((sum, one) => sum + sharedArea(one, box), 0));
+  return choices[areas.indexOf(Math.min(...areas))];
+}
 
 function widthEm(text) {
   const narrow = text.match(NARROW_GLYPHS)?.length ?? 0;
@@ -68,8 +80,8 @@ function setLines(lines, box, side, paddingPt) {
   });
 }
 
-/** Labels stay within `bounds`, and off `obstacles` and each other. The first asked is served first. */
-export function createLettering({ bounds, obstacles, textScale }) {
+/** Labels stay in the view, off `obstacles` and each other. First come, first served. */
+export function createLettering({ view, obstacles, textScale }) {
   const taken = [...obstacles];
   const labels = [];
 
@@ -81,7 +93,7 @@ export function createLettering({ bounds, obstacles, textScale }) {
     const { key, sides, paddingPt = 0, mustShow = false, isFramed = false } = wish;
     const lines = wish.lines.map((line) => ({
       ...line,
-      fontSize: textStyles[line.variant].fontSize * textScale,
+      fontSize: MAP_TEXT_STYLES[line.variant].fontSize * textScale,
     }));
     const width = Math.max(...lines.map(({ text, fontSize }) => widthEm(text) * fontSize));
     const height = lines.reduce((sum, { fontSize }) => sum + fontSize * LINE_EM, 0);
@@ -90,14 +102,20 @@ export function createLettering({ bounds, obstacles, textScale }) {
         side,
         box: boxOn(side, wish, width + 2 * paddingPt, height + 2 * paddingPt),
       }))
-      .filter(({ box }) => holds(bounds, box));
-    const avoiding = (boxes) => choices.find(({ box }) => !boxes.some((one) => overlaps(one, box)));
-    const choice =
-      avoiding(taken) ?? (mustShow && (avoiding(labels.map(({ box }) => box)) ?? choices[0]));
+      .filter(({ box }) => isWithin(view, box));
+    const free = choices.find(({ box }) => !taken.some((other) => overlaps(other, box)));
+    const choice = free ?? (mustShow && leastCovering(choices, taken));
     if (!choice) return false;
     const { box, side } = choice;
     taken.push(box);
-    labels.push({ key, box, isFramed, lines: setLines(lines, box, side, paddingPt) });
+    labels.push({
+      key,
+      box,
+      side,
+      isFramed,
+      mustShow,
+      lines: setLines(lines, box, side, paddingPt),
+    });
     return true;
   }
 

@@ -1,14 +1,15 @@
 // The markers' artwork, which the chart draws as paths and Google's map as images.
 import { RADIANS } from "../../sky/geometry.js";
 
-export const AIRCRAFT_REACH_PT = 11;
-export const CLUSTER_RADIUS_PT = 13;
+export const AIRCRAFT_REACH_PT = 12;
+export const CLUSTER_RADIUS_PT = 12;
 export const SELECTION_RADIUS_PT = 18;
 export const HOME_RADIUS_PT = 6;
+export const FINE_PT = 0.6;
 
 const TURN_STEP_DEG = 3;
 const HALO_PT = 3;
-const OUTLINE_PT = 1.1;
+const OUTLINE_PT = 0.9;
 const HOME_DOT_PT = 2.2;
 
 // The right half of each outline, from nose to tail, as x,y in points.
@@ -28,13 +29,11 @@ const HALF_OUTLINES = {
   trackless: "0,-5.5 5.5,0 0,5.5",
 };
 
-export const SHAPES = Object.keys(HALF_OUTLINES);
-
 /** Listed from the lowest layer to the highest. An old estimate is hollow. */
 export const LOOKS = {
-  ground: { tone: "secondaryText", scale: 0.65 },
-  estimate: { tone: "secondaryText", scale: 1, isHollow: true },
-  plain: { tone: "text", scale: 1 },
+  ground: { tone: "secondaryText", scale: 0.62 },
+  estimate: { tone: "secondaryText", scale: 0.95, isHollow: true },
+  plain: { tone: "text", scale: 0.88 },
   trackedEstimate: { tone: "accent", scale: 1.2, isHollow: true },
   tracked: { tone: "accent", scale: 1.2 },
   emergency: { tone: "danger", scale: 1.2 },
@@ -107,8 +106,7 @@ export const clusterLayers = (points, isQuiet, palette) => [
   {
     d: joined(points, (point) => circlePath(point, CLUSTER_RADIUS_PT)),
     fill: isQuiet ? palette.pressed : palette.prominent,
-    stroke: isQuiet ? palette.outline : palette.text,
-    strokeWidth: OUTLINE_PT,
+    stroke: isQuiet ? palette.outline : palette.secondaryText,
   },
 ];
 
@@ -120,3 +118,28 @@ export const homeLayers = (point, palette) => [
   { d: circlePath(point, HOME_RADIUS_PT), fill: palette.card, stroke: palette.accent },
   { d: circlePath(point, HOME_DOT_PT), fill: palette.accent },
 ];
+
+/** Every marker as a square picture of its own, drawn around the origin. */
+export function markerPictures(palette) {
+  const origin = { x: 0, y: 0 };
+  const picture = (name, reachPt, layers) => ({
+    name,
+    sizePt: 2 * Math.ceil(reachPt + HALO_PT),
+    layers,
+  });
+  return [
+    picture("home", HOME_RADIUS_PT, homeLayers(origin, palette)),
+    picture("selection", SELECTION_RADIUS_PT, selectionLayers(origin, palette)),
+    picture("cluster", CLUSTER_RADIUS_PT, clusterLayers([origin], false, palette)),
+    picture("quietCluster", CLUSTER_RADIUS_PT, clusterLayers([origin], true, palette)),
+    ...Object.keys(HALF_OUTLINES).flatMap((shape) =>
+      Object.entries(LOOKS).map(([look, { scale }]) =>
+        picture(
+          `${shape}-${look}`,
+          AIRCRAFT_REACH_PT * scale,
+          aircraftLayers([{ ...origin, shape, look, turnDeg: 0 }], look, palette),
+        ),
+      ),
+    ),
+  ];
+}

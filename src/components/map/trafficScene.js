@@ -5,7 +5,7 @@ import { gather } from "../../sky/mapClusters.js";
 import { spacing } from "../../theme.js";
 import { estimated } from "../sky/aircraftWords.js";
 import { OVERSCAN_PT } from "./chartScene.js";
-import { BESIDE, boxAround, createLettering } from "./lettering.js";
+import { BESIDE, boxAround, createLettering, overlaps } from "./lettering.js";
 import {
   AIRCRAFT_REACH_PT,
   CLUSTER_RADIUS_PT,
@@ -18,6 +18,8 @@ export const THUMB_REACH_PT = 30;
 // Beyond these the chart turns into a page of text.
 const MOST_LABELS = 14;
 const MOST_LABELS_TRIED = 40;
+// With this much of the view to each marker, a label also gives the altitude.
+const ROOMY_SQUARE_PT = 80 * 80;
 // Markers this close cannot be told apart by a finger, so taps take them in turn.
 const STACKED_WITHIN_PT = 8;
 const LABEL_GAP_PT = 2;
@@ -35,7 +37,7 @@ const reachOf = ({ isSelected, look }) =>
 
 function linesOf({ aircraft, look, isSelected, isNextPass }, units) {
   const { altFt, typeCode, emergencyKind } = aircraft;
-  const { tone } = LOOKS[look];
+  const tone = isSelected && LOOKS[look].tone === "secondaryText" ? "text" : LOOKS[look].tone;
   const altitude = altFt != null && estimated(aircraft, formatAltitude(altFt, units));
   const detail = joinFacts(isSelected && typeCode, (isSelected || look !== "ground") && altitude);
   // Words say what the colour says.
@@ -50,34 +52,46 @@ function linesOf({ aircraft, look, isSelected, isNextPass }, units) {
 const labelRank = ({ isSelected, isPinned, look }) =>
   [isSelected, isPinned, look !== "ground", true].indexOf(true);
 
-function labelMarks({ view, obstacles, textScale }, marks, clusters, units) {
+/** The aircraft's labels, and those of the chart that the traffic leaves readable. */
+function letterTraffic(chart, { marks, clusters, units, previous }) {
+  const { view, obstacles, textScale } = chart;
+  const markerBoxes = [
+    ...marks.map((mark) => boxAround(mark, reachOf(mark) * Math.SQRT1_2)),
+    ...clusters.map((cluster) => boxAround(cluster, CLUSTER_RADIUS_PT)),
+  ];
   const lettering = createLettering({
-    bounds: { left: 0, top: 0, right: view.width, bottom: view.height },
-    obstacles: [
-      ...obstacles,
-      ...marks.map((mark) => boxAround(mark, reachOf(mark) * Math.SQRT1_2)),
-      ...clusters.map((cluster) => boxAround(cluster, CLUSTER_RADIUS_PT)),
-    ],
+    view,
+    obstacles: [...obstacles, ...chart.labels.map(({ box }) => box), ...markerBoxes],
     textScale,
   });
   const ranked = marks
     .filter((mark) => isOnScreen(view, mark))
     .sort((one, other) => labelRank(one) - labelRank(other));
+  const roomPt = Math.min(view.width * view.height, Math.PI * chart.radiusPt ** 2);
+  const isRoomy = roomPt / (ranked.length + clusters.length) >= ROOMY_SQUARE_PT * textScale ** 2;
+
   for (const mark of ranked.slice(0, MOST_LABELS_TRIED)) {
-    if (lettering.labels.length >= MOST_LABELS) break;
+    if (lettering.labels.length >= MOST_LABELS && !mark.isPinned) break;
+    const lines = linesOf(mark, units);
+    const lastSide = previous?.labels.find(({ key }) => key === mark.key)?.side;
     const wish = {
       key: mark.key,
       at: mark,
       clearPt: reachOf(mark) + LABEL_GAP_PT,
-      sides: BESIDE,
-      lines: linesOf(mark, units),
+      sides: lastSide ? [lastSide, ...BESIDE] : BESIDE,
       paddingPt: mark.isSelected ? spacing.hair : 0,
       isFramed: mark.isSelected,
       mustShow: mark.isPinned,
     };
-    if (!lettering.place(wish)) lettering.place({ ...wish, lines: wish.lines.slice(0, 1) });
+    const isSetInFull = (isRoomy || mark.isPinned) && lettering.place({ ...wish, lines });
+    if (!isSetInFull) lettering.place({ ...wish, lines: lines.slice(0, 1) });
   }
-  return lettering.labels;
+
+  const above = [...markerBoxes, ...lettering.labels.map(({ box }) => box)];
+  return {
+    labels: lettering.labels,
+    chartLabels: chart.labels.filter(({ box }) => !above.some((other) => overlaps(box, other))),
+  };
 }
 
 /** The filtered aircraft, and those that the cards speak of whatever the filters and the radius. */
@@ -92,8 +106,9 @@ export function aircraftOnMap(aircraft, { tracked, nextPass }) {
 /**
  * Lays `aircraft`, nearest first, on a chart. `path` is the engine's `{ trail, ahead }`, or null.
  * Marks and clusters have both a point of the view (`x`, `y`) and a `position` on the Earth.
+ * A label keeps the side that it had in the `previous` traffic for as long as that is free.
  */
-export function buildTraffic(chart, { aircraft, sky, selectedHex, path, units }) {
+export function buildTraffic(chart, { aircraft, sky, selectedHex, path, units }, previous = null) {
   const { view, home } = chart;
   const items = aircraft.map((one) => {
     const isSelected = one.hex === selectedHex;
@@ -136,7 +151,7 @@ export function buildTraffic(chart, { aircraft, sky, selectedHex, path, units })
   return {
     marks,
     clusters,
-    labels: labelMarks(chart, marks, clusters, units),
+    ...letterTraffic(chart, { marks, clusters, units, previous }),
     selected: marks.find(({ isSelected }) => isSelected) ?? null,
     trail: path?.trail.map(project) ?? [],
     ahead: sky.isFrozen ? [] : (path?.ahead.map(project) ?? []),

@@ -5,7 +5,7 @@ import { Gesture } from "react-native-gesture-handler";
 import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { watchWheel } from "../../device/wheel";
-import { panCamera, zoomCamera } from "../../sky/mapCamera.js";
+import { isSameCamera, panCamera, zoomCamera } from "../../sky/mapCamera.js";
 import { OVERSCAN_PT } from "./chartScene.js";
 import { FLIGHT_MS, ZOOM_STEP } from "./useMapCamera.js";
 
@@ -97,7 +97,11 @@ export function useChartGestures({ lens, surface, isShown, onTap }) {
       if (isFinished) scheduleOnRN(settle, goal);
     };
     reported.set(goal);
-    live.set(withTiming(goal, isShown ? FLIGHT : { duration: 0 }, arrive));
+    if (isShown && !isSameCamera(live.get(), goal)) live.set(withTiming(goal, FLIGHT, arrive));
+    else {
+      live.set(goal);
+      settle(goal);
+    }
   }, [goal, isShown, live, reported, settle]);
 
   useEffect(() => {

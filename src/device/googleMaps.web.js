@@ -1,0 +1,2 @@
+// A browser always gets our own map.
+export const googleMaps = null;
