@@ -11,8 +11,12 @@ const RADAR_DOUBT_FT = 1000;
 const AGREEMENT_FT = 400;
 const AGREEMENT_SHARE = 0.02;
 const QUORUM = 3;
+// About the height at which most people live.
 const USUAL_GROUND_M = 200;
-const HIGHEST_USUAL_CIRCUIT_M = 2500;
+// An airliner flies this slowly only just after take-off or just before landing.
+const AIRLINER_CATEGORIES = ["A3", "A4", "A5"];
+const SLOWEST_APPROACH_KT = 100;
+const FASTEST_APPROACH_KT = 170;
 const USUAL_CLEARANCE_M = 150;
 
 const bandOf = (pressureFt) => Math.floor(pressureFt / BAND_FT);
@@ -75,13 +79,18 @@ export function createHeightModel() {
   };
 }
 
-/** A guess at the ground's height from the lowest traffic, or Infinity when all of it is high. */
+const isNearRunway = ({ category, speedKt }) =>
+  AIRLINER_CATEGORIES.includes(category) &&
+  speedKt >= SLOWEST_APPROACH_KT &&
+  speedKt <= FASTEST_APPROACH_KT;
+
+/** A guess at the ground's height from traffic on or near a runway, or Infinity if there is none. */
 export function groundUnderTraffic(fixes) {
   let groundM = Infinity;
-  for (const { isOnGround, pressureFt, ellipsoidFt } of fixes) {
-    const heightM = (pressureFt ?? ellipsoidFt ?? Infinity) * FOOT_M;
-    if (isOnGround) groundM = Math.min(groundM, heightM);
-    else if (heightM < HIGHEST_USUAL_CIRCUIT_M) {
+  for (const fix of fixes) {
+    const heightM = (fix.pressureFt ?? fix.ellipsoidFt ?? Infinity) * FOOT_M;
+    if (fix.isOnGround) groundM = Math.min(groundM, heightM);
+    else if (isNearRunway(fix)) {
       groundM = Math.min(groundM, Math.max(0, heightM - USUAL_CLEARANCE_M));
     }
   }

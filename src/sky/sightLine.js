@@ -7,6 +7,7 @@ import { isCurrent, isInView } from "./watchable.js";
 const SLOWEST_PASS_KT = 5;
 // The share of its speed at which a marker that has run ahead moves, until the aircraft catches up.
 const CREEP_SHARE = 0.25;
+const LONGEST_WAIT_S = 10;
 
 export const elevationOf = (groundKm, upKm) => Math.atan2(upKm, groundKm) / RADIANS;
 
@@ -27,10 +28,19 @@ export const upKmAfter = (track, site, seconds) =>
     : (track.heightM + risenFt(track, site, seconds) * FOOT_M - site.heightM) / 1000;
 
 /** How far along its path the aircraft is shown, in seconds of flight from its fix. */
-export function flownS(track, ageS) {
+function flownS({ motion, lead }, ageS) {
   const seconds = Math.min(ageS, POSITION_LIFETIME_S);
-  const creptS = track.shownAheadS + (seconds - track.fix.ageS) * CREEP_SHARE;
-  return Math.max(seconds + track.motion.aheadS, creptS);
+  const trueS = seconds + motion.aheadS;
+  return lead === null ? trueS : Math.max(trueS, lead.flownS + (seconds - lead.ageS) * CREEP_SHARE);
+}
+
+/** Where on the path of a new fix the marker stood at `shownAt`, unless it is too far to wait. */
+export function markerLead(shown, shownAt, fix) {
+  if (fix.ageS === 0 || fix.trackDeg === null || !fix.speedKt) return null;
+  const offTrack = (initialBearingDeg(fix, shown) - fix.trackDeg) * RADIANS;
+  const seconds = (groundDistanceKm(fix, shown) * Math.cos(offTrack)) / (fix.speedKt * KNOT_KM_S);
+  const ageS = (shownAt - fix.at) / SECOND_MS;
+  return seconds - ageS < LONGEST_WAIT_S ? { flownS: seconds, ageS } : null;
 }
 
 /** The aircraft of a track at `now`, with everything that the views show. */

@@ -4,7 +4,7 @@ import { isCurrent, isInView } from "../sky/watchable.js";
 import { toSighting } from "./sighting.js";
 
 /** Measured positions only: a projection can come closer than the aircraft ever does. */
-function lastStretch({ fix, earlier, heightM }, sky, site) {
+function lastStretch({ fix, earlier }, heightM, sky, site) {
   const earlierM = earlier === null ? null : sky.heightOf(earlier);
   return earlierM === null
     ? closestBetween(site, fix, heightM, fix, heightM)
@@ -22,10 +22,16 @@ export function createDetector({ logbook, sky, observer }) {
       if (session.id !== sessionId) [sessionId, recordedFixes] = [session.id, new WeakMap()];
       const due = [];
       for (const track of sky.inRadius()) {
-        const { fix, shown, heightM } = track;
+        const { fix, shown } = track;
+        const heightM = sky.heightOf(fix);
         if (heightM === null || !isCurrent(shown.ageS)) continue;
         if (recordedFixes.get(track) === fix.at) continue;
-        const { groundKm, elevationDeg, distanceKm } = lastStretch(track, sky, observer.site());
+        const { groundKm, elevationDeg, distanceKm } = lastStretch(
+          track,
+          heightM,
+          sky,
+          observer.site(),
+        );
         if (!shown.watchable && !isInView(groundKm, elevationDeg, settings)) continue;
         const sighting = toSighting(shown);
         sighting.distanceKm = distanceKm;

@@ -1,9 +1,10 @@
 // Everything known of each aircraft, by hex, built up from one answer after another.
 import { POSITION_LIFETIME_S, SECOND_MS } from "../config.js";
 import { findEchoes, hasMadeUpAddress } from "../sky/echoes.js";
-import { groundDistanceKm, initialBearingDeg, RADIANS } from "../sky/geometry.js";
+import { groundDistanceKm } from "../sky/geometry.js";
 import { createHeightModel } from "../sky/heights.js";
-import { estimateMotion, KNOT_KM_S, velocityBetween } from "../sky/motion.js";
+import { estimateMotion, velocityBetween } from "../sky/motion.js";
+import { markerLead } from "../sky/sightLine.js";
 
 const LIFETIME_MS = POSITION_LIFETIME_S * SECOND_MS;
 const NEARBY_KM = 100;
@@ -12,11 +13,11 @@ const TRAIL_POINTS = 60;
 const SAME_FIX_MS = 2 * SECOND_MS;
 // Between two fixes farther apart than this, the aircraft may have flown anywhere.
 const LONGEST_BASELINE_S = 35;
-const LONGEST_WAIT_S = 10;
 // Low aircraft drop out of coverage behind hills, and come back.
 const LOST_MEMORY_MS = 3 * LIFETIME_MS;
 const ECHO_MEMORY_MS = 30 * SECOND_MS;
 
+// From `agreeingFixes` on, the fields belong to the modules that choose the next pass, look up and follow passes.
 const newTrack = (fix) => ({
   fix,
   earlier: null,
@@ -26,7 +27,7 @@ const newTrack = (fix) => ({
   rangeKm: 0,
   trail: [],
   shown: null,
-  shownAheadS: -Infinity,
+  lead: null,
   isEcho: false,
   echoedAt: -Infinity,
   agreeingFixes: 0,
@@ -39,14 +40,6 @@ const newTrack = (fix) => ({
   nearest: null,
   hasPassed: false,
 });
-
-/** Seconds of flight by which the marker last shown is ahead of a new fix, if it can wait so long. */
-function leadS(shown, fix) {
-  if (fix.ageS === 0 || fix.trackDeg === null || !fix.speedKt) return -Infinity;
-  const offTrack = (initialBearingDeg(fix, shown) - fix.trackDeg) * RADIANS;
-  const seconds = (groundDistanceKm(fix, shown) * Math.cos(offTrack)) / (fix.speedKt * KNOT_KM_S);
-  return seconds < fix.ageS + LONGEST_WAIT_S ? seconds : -Infinity;
-}
 
 /** Names come and go between answers. A squawk or an emergency is never carried over. */
 function inheritNames(track, fix) {
@@ -67,7 +60,10 @@ function inheritNames(track, fix) {
 
 function inheritVelocity(held, fix) {
   if (held === undefined || held.speedKt === null || held.isOnGround || fix.isOnGround) return;
-  if (fix.at - held.at < LOST_MEMORY_MS) Object.assign(fix, velocityBetween(held, fix));
+  if (fix.at - held.at >= LOST_MEMORY_MS) return;
+  const { trackDeg, speedKt } = velocityBetween(held, fix);
+  fix.trackDeg ??= trackDeg;
+  fix.speedKt = speedKt;
 }
 
 /** Moves a track on to `fix`, and says whether that is a new position. */
@@ -89,7 +85,9 @@ function advance(track, fix) {
   if (fix.speedKt === null) inheritVelocity(held, fix);
   track.earlierMotion = track.motion;
   track.motion = null;
-  track.shownAheadS = isSamePlace || track.shown === null ? -Infinity : leadS(track.shown, fix);
+  const { shown } = track;
+  const isShown = shown !== null && !isSamePlace;
+  track.lead = isShown ? markerLead(shown, held.at + shown.ageS * SECOND_MS, fix) : null;
   if (!isSamePlace && track.rangeKm <= NEARBY_KM) {
     if (track.trail.push({ lat: held.lat, lon: held.lon }) > TRAIL_POINTS) track.trail.shift();
   }

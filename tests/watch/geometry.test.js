@@ -104,7 +104,14 @@ describe.each([
 });
 
 describe("with no height from the phone", () => {
-  const sky = [recordAt({ observer: DENVER, groundKm: 5, alt_baro: 6300 })];
+  const sky = [recordAt({ observer: DENVER, groundKm: 5, alt_baro: 6300, gs: 140 })];
+
+  test("a lone aircraft in cruise is not taken for the height of the ground", async () => {
+    const reference = hindered(await openNodeReference(), () => Promise.reject(new Error("Shut")));
+    const lone = recordAt({ observer: HEATHROW, groundKm: 3, heightM: 1500, gs: 250 });
+    const rig = await createEngineRig({ observer: HEATHROW, sky: [lone], reference });
+    expect((await rig.step()).aircraft[0].elevationDeg).toBeGreaterThan(20);
+  });
 
   test("aircraft show before the reference opens, but nothing is logged from the guess", async () => {
     const latch = gate();

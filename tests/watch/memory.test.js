@@ -39,6 +39,5 @@ test("the heap and the lists stay level over two hours", async () => {
   expect(held.filter(Boolean).length).toBeLessThanOrEqual(IN_FEED + 12);
   expect(rig.snapshot().justPassed).toHaveLength(100);
   expect((await rig.logbook.sessions.list())[0].detectionCount).toBeGreaterThan(1400);
-  // Keeping the 960 tracks of that time would take over 3 MB.
   expect(heapBytes[5] - heapBytes[1]).toBeLessThan(1e6);
 });

@@ -55,6 +55,15 @@ test.each([
   expect(changesIn(await previews(40, skyOf(inbound(fields))))).toEqual([[0, null]]);
 });
 
+test("a low aircraft is previewed early only if it is level and aimed overhead", async () => {
+  const firstAt = async (track) =>
+    changesIn(
+      await previews(150, skyOf(inbound({ groundKm: 45, gs: 250, heightM: 2500, track }))),
+    )[1][0];
+  expect(await firstAt(180)).toBe(10);
+  expect(await firstAt(173)).toBeGreaterThan(30);
+});
+
 test("one fix heard twice is one update", async () => {
   const passes = await previews(45, (second) => [{ ...inbound()(0), seen_pos: second }]);
   expect(changesIn(passes)).toEqual([[0, null]]);

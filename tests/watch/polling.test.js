@@ -37,6 +37,21 @@ test("polls every 5 s, some of them wide, however many drivers step", async () =
   expect(rig.engine.msUntilPoll()).toBe(3000);
 });
 
+test("a driver is called for only when there is something to do", async () => {
+  const latch = gate();
+  const rig = await createEngineRig({ sky: () => latch.passed.then(() => []) });
+  expect(rig.engine.msUntilPoll()).toBe(0);
+  const step = rig.step();
+  rig.clock.advance(6000);
+  expect(rig.engine.msUntilPoll()).toBeGreaterThan(0);
+  latch.open();
+  await step;
+  await rig.step();
+  expect(rig.engine.msUntilPoll()).toBe(5000);
+  rig.engine.retryNow();
+  expect(rig.engine.msUntilPoll()).toBe(0);
+});
+
 test("in the background it polls only during a session, every 15 s and never wide", async () => {
   const rig = await createEngineRig();
   await rig.run(20, { background: true });
