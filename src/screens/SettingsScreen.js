@@ -52,7 +52,7 @@ export function SettingsScreen({ navigation }) {
         <SwitchRow
           icon="trail-sign-outline"
           title="At a runway"
-          detail={`Also track aircraft lower than ${LOWEST_ELEVATION_DEG}°, within ${formatRadius(AT_RUNWAY_RANGE_KM, units)}`}
+          detail={`Within ${formatRadius(AT_RUNWAY_RANGE_KM, units)}, also track aircraft under ${LOWEST_ELEVATION_DEG}° above the horizon`}
           isOn={atRunway}
           onChange={(isOn) => changeSettings({ atRunway: isOn })}
         />

@@ -10,6 +10,7 @@ import { AppText } from "../kit/AppText.js";
 import { FactLine } from "../kit/Facts.js";
 import { GroupHeading } from "../kit/Headings.js";
 import { Caution, LoadingBlocks } from "../kit/Notices.js";
+import { Divider } from "../kit/Panel.js";
 import { dateOf } from "../sessions/sessionWords.js";
 
 const KILOBYTE = 1000;
@@ -34,6 +35,7 @@ function SentenceFact({ label, sentence, testID }) {
       <AppText testID={testID} tone="danger" selectable>
         {sentence}
       </AppText>
+      <Divider style={styles.rule} />
     </View>
   );
 }
@@ -125,6 +127,7 @@ export function ReferenceFacts() {
 
 const styles = StyleSheet.create({
   first: { paddingTop: spacing.tight },
-  sentence: { gap: spacing.hair, paddingVertical: spacing.snug },
+  sentence: { gap: spacing.hair, paddingTop: spacing.snug },
+  rule: { marginTop: spacing.tight },
   caution: { marginTop: spacing.snug },
 });

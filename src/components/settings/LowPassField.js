@@ -31,13 +31,13 @@ export function LowPassField({ lowPassFt, units, onChange }) {
   const saveOnLeaving = useEffectEvent(save);
   useEffect(() => navigation.addListener("beforeRemove", () => saveOnLeaving()), [navigation]);
 
-  const inMetres = units === "metric" ? `, about ${formatAltitude(lowPassFt, units)}` : "";
+  const height = units === "metric" ? `About ${formatAltitude(lowPassFt, units)}` : "Measured";
   return (
     <SettingBlock>
       <Field
         label="Low pass below, in feet"
         value={draft ?? formatCount(lowPassFt)}
-        hint={`Above the ground where you stand${inMetres}.`}
+        hint={`${height} above the ground where you stand.`}
         error={error}
         inputMode="numeric"
         returnKeyType="done"

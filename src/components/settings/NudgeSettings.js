@@ -13,7 +13,7 @@ const REASON_ROWS = {
   emergency: {
     icon: "warning-outline",
     title: "Emergency",
-    detail: "Squawk 7500, 7600 or 7700, or a declared one",
+    detail: "Declared, or squawking 7500, 7600 or 7700",
   },
   unusual: {
     icon: "sparkles-outline",
@@ -21,8 +21,12 @@ const REASON_ROWS = {
     detail: `Outside the ${UNUSUAL_ABOVE_RANK} commonest`,
   },
   heavy: { icon: "airplane-outline", title: "Heavy aircraft", detail: "Wake class heavy or super" },
-  low: { icon: "trending-down-outline", title: "Low pass", detail: "Under the height below" },
-  airline: { icon: "star-outline", title: "Followed airline", detail: "Any flight of one" },
+  low: { icon: "trending-down-outline", title: "Low pass", detail: "Lower than you set here" },
+  airline: {
+    icon: "star-outline",
+    title: "An airline you follow",
+    detail: "Any of its flights in range",
+  },
 };
 
 function followedPhrase(airlines) {
