@@ -27,6 +27,12 @@ const ANDROID_WIDGET = {
   targetCellHeight: 2,
   resizeMode: "horizontal|vertical",
 };
+const ANDROID_WIDGET_FONTS = [
+  "fraunces/400Regular/Fraunces_400Regular.ttf",
+  "ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf",
+  "inter/400Regular/Inter_400Regular.ttf",
+  "inter/600SemiBold/Inter_600SemiBold.ttf",
+].map((file) => `./node_modules/@expo-google-fonts/${file}`);
 
 export default {
   name: APP_NAME,
@@ -80,7 +86,7 @@ export default {
     ["expo-sensors", { motionPermission: MOTION_REASON }],
     ["expo-notifications", { icon: "./assets/notification-icon.png", color: lightPalette.accent }],
     ["react-native-maps", { iosGoogleMapsApiKey, androidGoogleMapsApiKey }],
-    ["react-native-android-widget", { widgets: [ANDROID_WIDGET] }],
+    ["react-native-android-widget", { widgets: [ANDROID_WIDGET], fonts: ANDROID_WIDGET_FONTS }],
     "@bacons/apple-targets",
   ],
   extra: {

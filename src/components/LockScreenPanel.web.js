@@ -40,7 +40,7 @@ function Card({ state, style }) {
     <Panel role="region" aria-label="Lock screen preview" style={[styles.card, style]}>
       <View style={styles.row}>
         <AppText variant="label" tone={accentTone}>
-          {joinFacts("Lock screen", state.isOld && "Offline")}
+          {joinFacts("Lock screen preview", state.isOld && "Offline")}
         </AppText>
         <AppText variant="figure" tone={accentTone}>
           {formatCountdown(state.endsAt - time)}

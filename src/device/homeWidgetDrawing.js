@@ -9,11 +9,20 @@ import {
   spacing,
   textStyles,
   TOUCH_TARGET_PT,
+  typefaces,
 } from "../theme.js";
 import { ageLine, figuresLine } from "./surfaceWords.js";
 
-const line = (text, { fontSize }, color, fontFamily = "sans-serif") => (
-  <TextWidget text={text} maxLines={1} truncate="END" style={{ fontSize, color, fontFamily }} />
+const FOOTER_STYLE = { ...textStyles.tag, fontFamily: typefaces.regular };
+
+// Each typeface used here must be among the widget's fonts in app.config.js.
+const line = (text, { fontSize, fontFamily }, color, { maxLines = 1 } = {}) => (
+  <TextWidget
+    text={text}
+    maxLines={maxLines}
+    truncate="END"
+    style={{ fontSize, color, fontFamily }}
+  />
 );
 
 const button = (label, clickActionData, palette) => (
@@ -30,7 +39,7 @@ const button = (label, clickActionData, palette) => (
       backgroundColor: palette.pressed,
     }}
   >
-    {line(label, textStyles.bodyStrong, palette.text, "sans-serif-medium")}
+    {line(label, textStyles.bodyStrong, palette.text)}
   </FlexWidget>
 );
 
@@ -57,8 +66,8 @@ function drawInvitation(palette) {
   return frame(
     palette,
     invitation,
-    line(APP_NAME, textStyles.heading, palette.text, "serif"),
-    line(invitation, textStyles.small, palette.secondaryText),
+    line(APP_NAME, textStyles.heading, palette.text),
+    line(invitation, textStyles.small, palette.secondaryText, { maxLines: 2 }),
   );
 }
 
@@ -76,10 +85,10 @@ function drawState(state, now, palette) {
     palette,
     joinFacts(title, subtitle, figures, age),
     <FlexWidget style={{ width: "match_parent" }}>
-      {line(title, textStyles.heading, ink, "serif")}
+      {line(title, textStyles.heading, ink)}
       {line(subtitle, textStyles.small, palette.secondaryText)}
-      {figures ? line(figures, textStyles.figure, ink, "monospace") : null}
-      {line(joinFacts(age, credit), textStyles.tag, palette.secondaryText)}
+      {figures ? line(figures, textStyles.figure, ink) : null}
+      {line(joinFacts(age, credit), FOOTER_STYLE, palette.secondaryText, { maxLines: 2 })}
     </FlexWidget>,
     <FlexWidget style={{ width: "match_parent", flexDirection: "row", flexGap: spacing.tight }}>
       {action("Spotted", spotTicket, staleAt)}

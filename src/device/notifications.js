@@ -3,6 +3,9 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 const NUDGE_CHANNEL = "nudges";
+const NUDGE_PREFIX = "nudge-";
+// Android silently drops new notifications once an app shows a few dozen.
+const MOST_NUDGES_SHOWN = 10;
 
 // Without a handler nothing is shown while the app is open.
 Notifications.setNotificationHandler({
@@ -23,6 +26,15 @@ async function prepareNudgeChannel() {
   });
 }
 
+async function makeRoomForNudge() {
+  const oldest = (await Notifications.getPresentedNotificationsAsync())
+    .filter(({ request }) => request.identifier.startsWith(NUDGE_PREFIX))
+    .sort((first, second) => second.date - first.date)
+    .slice(MOST_NUDGES_SHOWN - 1);
+  for (const { request } of oldest)
+    await Notifications.dismissNotificationAsync(request.identifier);
+}
+
 export const mayNotify = async () => (await Notifications.getPermissionsAsync()).granted;
 
 export async function askForNotifications() {
@@ -38,8 +50,9 @@ export async function askForNotifications() {
 export async function showNudge({ hex, title, body }, { hasSound }) {
   if (!(await mayNotify())) return false;
   await prepareNudgeChannel();
+  await makeRoomForNudge();
   await Notifications.scheduleNotificationAsync({
-    identifier: `nudge-${hex}`,
+    identifier: NUDGE_PREFIX + hex,
     content: { title, body, sound: hasSound, data: { hex } },
     trigger: Platform.OS === "android" ? { channelId: NUDGE_CHANNEL } : null,
   });

@@ -10,7 +10,7 @@ import { createSessionKeeper } from "./sessionKeeper.js";
 export function attachSessionSupport({ clock, settings, place, world: worlds }) {
   let world = null;
   let leaveEngine = null;
-  let hadSession = false;
+  let previousSnapshot = null;
   let lastStepAt = -Infinity;
   let stepping = null;
   let work = Promise.resolve();
@@ -21,13 +21,21 @@ export function attachSessionSupport({ clock, settings, place, world: worlds }) 
 
   function followSession() {
     const mode = world.isDemo ? "demo" : place.getSnapshot().mode;
-    const { session } = world.engine.getSnapshot();
-    keeper.follow({ session, mode });
-    // Any snapshot can find the time up, but only a step records it, and the ticks have now stopped.
-    if (hadSession && !session && !foreground.getSnapshot()) {
+    keeper.follow({ session: world.engine.getSnapshot().session, mode });
+  }
+
+  /** Steps keep the lock screen current. Two changes come with time alone, between them. */
+  function followSnapshot(snapshot) {
+    const before = previousSnapshot;
+    previousSnapshot = snapshot;
+    followSession();
+    if (snapshot.status === "offline" && before.status !== "offline") {
+      world.lockScreen.sync(snapshot, settings.getSnapshot());
+    }
+    // Only a step records that the time is up, and the ticks have just stopped.
+    if (before.session && !snapshot.session && !foreground.getSnapshot()) {
       enqueue(() => world.engine.step({ background: true }));
     }
-    hadSession = session !== null;
   }
 
   async function redraw() {
@@ -77,7 +85,8 @@ export function attachSessionSupport({ clock, settings, place, world: worlds }) 
     const previous = world;
     world = worlds.getSnapshot();
     leaveEngine?.();
-    leaveEngine = world.engine.subscribe(followSession);
+    previousSnapshot = world.engine.getSnapshot();
+    leaveEngine = world.engine.subscribe(followSnapshot);
     followSession();
     // Drawing afresh removes whatever a killed run or the other world left on the lock screen.
     enqueue(async () => {

@@ -43,6 +43,18 @@ test.each([true, false])("notifications allowed: %s, with the app in front", asy
   expect(banners).toEqual(isAllowed ? [] : ["BAW123 · Emergency"]);
 });
 
+test("old nudges make room for new ones", async () => {
+  const { phone } = await startLockedSession({ sky: [] });
+  const hexes = Array.from({ length: 12 }, (_, index) => `4000${10 + index}`);
+  for (const hex of hexes) {
+    phone.feed.answer([recordAt({ hex, t: "B77W" })], { now: Date.now });
+    await phone.wait(15);
+  }
+  expect([...phone.tray.shown.keys()].filter((id) => id.startsWith("nudge-"))).toEqual(
+    hexes.slice(2).map((hex) => `nudge-${hex}`),
+  );
+});
+
 test("a nudge opens its aircraft, once, also when it launches the app", async () => {
   const { phone } = await startLockedSession({ sky: [EMERGENCY] });
   const whileRunning = listenForOpenedNudges();

@@ -49,6 +49,7 @@ export function fakeNotifications(phone, run) {
     },
     setNotificationChannelAsync: (id, channel) => void tray.channels.set(id, channel),
     setNotificationCategoryAsync: (id, buttons) => void tray.categories.set(id, buttons),
+    getPresentedNotificationsAsync: () => [...tray.shown.values()],
     dismissNotificationAsync: (identifier) => void tray.shown.delete(identifier),
     dismissAllNotificationsAsync: () => tray.shown.clear(),
     registerTaskAsync: (taskName) => void (tray.taskName = taskName),
