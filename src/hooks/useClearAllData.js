@@ -1,6 +1,7 @@
 // Clear all data: the question, the offer of a backup, and the clearing.
-import { askToConfirm, attempt, showToast } from "./prompts.js";
+import { askToConfirm, attempt, confirmationStore, showToast } from "./prompts.js";
 import { queryClient } from "./queryClient.js";
+import { useBackup } from "./useBackup.js";
 import { useRuntime, useWorld } from "./useRuntime.js";
 
 const LEAVE_DEMO_QUESTION = {
@@ -16,14 +17,34 @@ const CLEAR_QUESTION = {
   title: "Clear everything on this phone?",
   sentence:
     "This ends any session, and deletes your spots, life list, sessions, followed airlines, typed location and settings.",
-  undoNote: "It cannot be undone.",
+  undoNote: "It cannot be undone. If you back up, see that the file has arrived first.",
   verb: "Clear everything",
   isDestructive: true,
 };
 
+/** Resolves to whether to clear: the user said so, and any backup that they asked for was made. */
+async function askWithBackup(makeBackup) {
+  let backup = null;
+  let isBackingUp = false;
+
+  async function backUp() {
+    if (isBackingUp) return;
+    isBackingUp = true;
+    backup = attempt("The backup was not made", () => makeBackup().then(() => true));
+    // The sheet covers the toast, and would go on offering to clear.
+    if (!(await backup)) confirmationStore.getSnapshot()?.answer(false);
+    isBackingUp = false;
+  }
+
+  const extra = { label: "Back up first", icon: "share-outline", onPress: backUp };
+  const isConfirmed = await askToConfirm({ ...CLEAR_QUESTION, extra });
+  return isConfirmed && (backup === null || Boolean(await backup));
+}
+
 export function useClearAllData() {
   const { clearAllData, leaveDemo } = useRuntime();
   const { isDemo } = useWorld();
+  const makeBackup = useBackup();
 
   async function clear() {
     await clearAllData();
@@ -37,7 +58,7 @@ export function useClearAllData() {
     if (isDemo) {
       if (await askToConfirm(LEAVE_DEMO_QUESTION))
         await attempt("The demo did not close", leaveDemo);
-    } else if (await askToConfirm(CLEAR_QUESTION)) {
+    } else if (await askWithBackup(makeBackup)) {
       await attempt("Not everything was cleared", clear);
     }
   };
