@@ -6,10 +6,11 @@ import { usePalette } from "../../hooks/usePalette.js";
 import { corners, textStyles } from "../../theme.js";
 import { OVERSCAN_PT } from "./chartScene.js";
 import { MAP_TEXT_STYLES } from "./lettering.js";
-import { pathPoint } from "./markerShapes.js";
+import { pathPoint, tenths } from "./markerShapes.js";
 
 // From the middle of a line of capitals down to its baseline.
 const BASELINE_EM = 0.36;
+const DIGIT_EM = 0.6;
 
 const boxPath = ({ left, top, right, bottom }) =>
   `M${pathPoint({ x: left, y: top })}H${Math.round(right)}V${Math.round(bottom)}H${Math.round(left)}z`;
@@ -36,7 +37,7 @@ export const Paths = ({ layers }) =>
   layers.map((layer, index) => layer.d !== "" && <Path key={index} fill="none" {...layer} />);
 
 /** One line of text, whose middle is at `y`. */
-export const Words = memo(function Words({ text, x, y, anchor, variant, fontSize, tone }) {
+const Words = memo(function Words({ text, x, y, anchor, variant, fontSize, tone }) {
   return (
     <SvgText
       x={x}
@@ -80,19 +81,35 @@ export function Labels({ labels }) {
   );
 }
 
+/** All the counts of a tone are one text, whose fixed-width digits each have their own place. */
 export function ClusterCounts({ clusters }) {
-  return clusters.map(({ key, x, y, members, isQuiet }) => (
-    <Words
-      key={key}
-      text={String(members.length)}
-      x={x}
-      y={y}
-      anchor="middle"
-      variant="figure"
-      fontSize={textStyles.figure.fontSize}
-      tone={isQuiet ? "secondaryText" : "text"}
-    />
-  ));
+  const palette = usePalette();
+  const { fontFamily, fontSize } = textStyles.figure;
+  return [true, false].map((isQuiet) => {
+    const digits = clusters
+      .filter((cluster) => cluster.isQuiet === isQuiet)
+      .flatMap(({ x, y, members }) =>
+        [...String(members.length)].map((digit, index, all) => ({
+          digit,
+          x: tenths(x + (index - all.length / 2) * DIGIT_EM * fontSize),
+          y: tenths(y + BASELINE_EM * fontSize),
+        })),
+      );
+    return (
+      digits.length > 0 && (
+        <SvgText
+          key={String(isQuiet)}
+          x={digits.map(({ x }) => x).join(" ")}
+          y={digits.map(({ y }) => y).join(" ")}
+          fontFamily={fontFamily}
+          fontSize={fontSize}
+          fill={isQuiet ? palette.secondaryText : palette.text}
+        >
+          {digits.map(({ digit }) => digit).join("")}
+        </SvgText>
+      )
+    );
+  });
 }
 
 const styles = StyleSheet.create({

@@ -25,7 +25,7 @@ const PICTURE_PROP = Platform.OS === "ios" ? "icon" : "image";
 const LAYER_ORDER = ["home", ...Object.keys(LOOKS), "cluster", "selection", "pinned"];
 
 const PictureMarker = memo(function PictureMarker(props) {
-  const { picture, lat, lon, turnDeg = 0, layer, name, onChoose } = props;
+  const { picture, lat, lon, turnDeg = 0, layer, name, onPressMarker } = props;
   const { Marker } = googleMaps.library;
   const source = googleMaps.markerImages[`${usePalette().scheme}-${picture}`];
   return (
@@ -38,14 +38,14 @@ const PictureMarker = memo(function PictureMarker(props) {
       flat
       tracksViewChanges={false}
       zIndex={LAYER_ORDER.indexOf(layer)}
-      onPress={onChoose && (() => onChoose(name))}
+      onPress={onPressMarker && (() => onPressMarker(name))}
     />
   );
 });
 
 const pinOf = ({ key, position: { lat, lon } }) => ({ name: key, lat, lon });
 
-function Markers({ home, traffic: { marks, clusters, selected }, onChoose }) {
+function Markers({ home, traffic: { marks, clusters, selected }, onPressMarker }) {
   return (
     <>
       <PictureMarker picture="home" layer="home" {...home} />
@@ -54,7 +54,7 @@ function Markers({ home, traffic: { marks, clusters, selected }, onChoose }) {
           picture="selection"
           layer="selection"
           {...pinOf(selected)}
-          onChoose={onChoose}
+          onPressMarker={onPressMarker}
         />
       )}
       {marks.map((mark) => (
@@ -64,7 +64,7 @@ function Markers({ home, traffic: { marks, clusters, selected }, onChoose }) {
           layer={mark.isPinned ? "pinned" : mark.look}
           turnDeg={mark.turnDeg}
           {...pinOf(mark)}
-          onChoose={onChoose}
+          onPressMarker={onPressMarker}
         />
       ))}
       {clusters.map((cluster) => (
@@ -73,7 +73,7 @@ function Markers({ home, traffic: { marks, clusters, selected }, onChoose }) {
           picture={cluster.isQuiet ? "quietCluster" : "cluster"}
           layer="cluster"
           {...pinOf(cluster)}
-          onChoose={onChoose}
+          onPressMarker={onPressMarker}
         />
       ))}
     </>
@@ -128,7 +128,7 @@ function FlightPath({ points, stroke: { strokeWidth, strokeDasharray }, tone, vi
   );
 }
 
-function OpenGoogleMap({ chart, traffic, lens, onTap, onChoose }) {
+function OpenGoogleMap({ chart, traffic, lens, onTap, onPressMarker }) {
   const { default: MapView, PROVIDER_GOOGLE } = googleMaps.library;
   const { home, view } = chart;
   const { goal, limits, settle } = lens;
@@ -185,7 +185,7 @@ function OpenGoogleMap({ chart, traffic, lens, onTap, onChoose }) {
         <Ground chart={chart} />
         <FlightPath points={traffic.trail} stroke={PATH_STROKES.trail} {...path} />
         <FlightPath points={traffic.ahead} stroke={PATH_STROKES.ahead} {...path} />
-        <Markers home={home} traffic={traffic} onChoose={onChoose} />
+        <Markers home={home} traffic={traffic} onPressMarker={onPressMarker} />
       </MapView>
       {/* Words lie over the map, since a marker with children is slow. They wait out a move. */}
       {isReady && !isMoving && (

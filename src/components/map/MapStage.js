@@ -39,14 +39,14 @@ function useChoosing(scene) {
     return lens.flyTo(openingCamera(lens.view, places));
   }, []);
   const onTap = useCallback((point) => choose(pickAt(latest.current.traffic, point)), [choose]);
-  const onChoose = useCallback(
+  const onPressMarker = useCallback(
     (key) => {
       const { marks, clusters } = latest.current.traffic;
       choose([...marks, ...clusters].find((target) => target.key === key));
     },
     [choose],
   );
-  return { onTap, onChoose };
+  return { choose, onTap, onPressMarker };
 }
 
 /** `moment` is what buildTraffic takes. `overlay` is the box that a card covers, or null. */
@@ -63,21 +63,20 @@ export function MapStage({ moment, size, overlay, isShown, onSelect }) {
     return buildChart({ view: lens.view, home, radiusKm, units, airports, covered, textScale });
   }, [lens, overlay, home, radiusKm, units, airports, textScale]);
   const traffic = useTraffic(chart, moment);
-  const spoken = useDeferredValue(traffic, null);
-  const { onTap, onChoose } = useChoosing({ traffic, lens, onSelect });
+  const drawn = useMemo(() => ({ view: chart.view, traffic, moment }), [chart, traffic, moment]);
+  const spoken = useDeferredValue(drawn, null);
+  const { choose, onTap, onPressMarker } = useChoosing({ traffic, lens, onSelect });
   const scene = { chart, traffic, lens, isShown, onTap };
 
   return (
     <>
       {googleMaps && Math.abs(home.lat) <= GOOGLE_REACH_DEG ? (
-        <GoogleMap {...scene} onChoose={onChoose} />
+        <GoogleMap {...scene} onPressMarker={onPressMarker} />
       ) : (
         <ChartMap {...scene} />
       )}
       <MapControls lens={lens} />
-      {spoken && (
-        <SpokenMarkers view={lens.view} traffic={spoken} units={units} onChoose={onChoose} />
-      )}
+      {spoken && <SpokenMarkers {...spoken} onChoose={choose} />}
     </>
   );
 }

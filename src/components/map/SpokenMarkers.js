@@ -1,12 +1,11 @@
 // The markers for a screen reader or a keyboard. Fingers pass through, to the map's own picking.
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { FOREGROUND_POLL_MS } from "../../config.js";
 import { compassWord, formatDistance } from "../../format.js";
 import { isOnScreen } from "../../sky/mapCamera.js";
 import { corners, TOUCH_TARGET_PT } from "../../theme.js";
 import { spokenSentence } from "../sky/aircraftWords.js";
-
-const ACTIONS = [{ name: "activate" }];
 
 function clusterSentence({ members }, units) {
   const nearest = members
@@ -17,45 +16,43 @@ function clusterSentence({ members }, units) {
 }
 
 // Lighter than a Tappable, of which a busy sky would need a hundred.
-const SpokenMarker = memo(function SpokenMarker({ name, label, left, top, isSelected, onChoose }) {
-  const choose = () => onChoose(name);
+function SpokenMarker({ target, units, onChoose }) {
+  const choose = () => onChoose(target);
+  const { key, x, y, aircraft, isSelected } = target;
   return (
     <View
       accessible
       focusable
       role="button"
-      aria-label={label}
+      aria-label={aircraft ? spokenSentence(aircraft, units) : clusterSentence(target, units)}
       aria-current={isSelected}
-      testID={`map-${name}`}
-      accessibilityActions={ACTIONS}
-      onAccessibilityAction={choose}
+      testID={`marker-${key}`}
       onAccessibilityTap={choose}
       onClick={choose}
-      style={[styles.marker, { left, top }]}
+      style={[styles.marker, { left: x - TOUCH_TARGET_PT / 2, top: y - TOUCH_TARGET_PT / 2 }]}
     />
   );
-});
+}
 
-export const SpokenMarkers = memo(function SpokenMarkers({ view, traffic, units, onChoose }) {
+// They keep the pace of the polls: a sentence that changed each second could not be heard out.
+const beatOf = ({ sky }) => Math.floor(sky.time / FOREGROUND_POLL_MS);
+const isStillTrue = (before, after) =>
+  before.view === after.view &&
+  before.moment.units === after.moment.units &&
+  before.moment.selectedHex === after.moment.selectedHex &&
+  before.moment.aircraft.length === after.moment.aircraft.length &&
+  beatOf(before.moment) === beatOf(after.moment);
+
+export const SpokenMarkers = memo(function SpokenMarkers({ view, traffic, moment, onChoose }) {
   const targets = [...traffic.marks, ...traffic.clusters].filter((one) => isOnScreen(view, one));
   return (
     <View style={styles.markers}>
       {targets.map((target) => (
-        <SpokenMarker
-          key={target.key}
-          name={target.key}
-          label={
-            target.members ? clusterSentence(target, units) : spokenSentence(target.aircraft, units)
-          }
-          left={Math.round(target.x - TOUCH_TARGET_PT / 2)}
-          top={Math.round(target.y - TOUCH_TARGET_PT / 2)}
-          isSelected={target.isSelected}
-          onChoose={onChoose}
-        />
+        <SpokenMarker key={target.key} target={target} units={moment.units} onChoose={onChoose} />
       ))}
     </View>
   );
-});
+}, isStillTrue);
 
 const styles = StyleSheet.create({
   markers: { position: "absolute", inset: 0, pointerEvents: "none" },

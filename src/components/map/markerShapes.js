@@ -44,7 +44,7 @@ export const PATH_STROKES = {
   ahead: { strokeWidth: 1.5, strokeDasharray: [4, 4] },
 };
 
-const tenths = (value) => Math.round(value * 10) / 10;
+export const tenths = (value) => Math.round(value * 10) / 10;
 
 export const pathPoint = ({ x, y }) => `${tenths(x)} ${tenths(y)}`;
 

@@ -1,0 +1,42 @@
+// Scenes for the map's tests, built from aircraft placed around a home.
+import { buildChart } from "../../src/components/map/chartScene.js";
+import { buildTraffic } from "../../src/components/map/trafficScene.js";
+import { pointAt } from "../../src/sky/geometry.js";
+import { fitCamera } from "../../src/sky/mapCamera.js";
+
+export const HOME = { lat: 51.48, lon: -0.3 };
+// A 25 km circle fits it at 6 pt to a kilometre.
+export const SIZE = { width: 360, height: 400 };
+
+export const aircraftAt = (hex, bearingDeg, groundKm, { home = HOME, ...fields } = {}) => ({
+  hex,
+  callsign: `BAW${hex.toUpperCase()}`,
+  typeCode: "A320",
+  ...pointAt(home, bearingDeg, groundKm),
+  altFt: 5000,
+  trackDeg: 90,
+  group: "overhead",
+  isEstimate: false,
+  emergencyKind: null,
+  identity: null,
+  ...fields,
+});
+
+export const chartOf = ({ radiusKm = 25, camera = fitCamera(radiusKm, SIZE), ...parts } = {}) =>
+  buildChart({
+    view: { ...camera, ...SIZE },
+    home: HOME,
+    radiusKm,
+    units: "metric",
+    airports: [],
+    covered: [],
+    textScale: 1,
+    ...parts,
+  });
+
+export function trafficOf(aircraft, options = {}) {
+  const { chart = chartOf(), selectedHex = null, path = null, previous, ...sky } = options;
+  return buildTraffic(chart, { aircraft, sky, selectedHex, path, units: "metric" }, previous);
+}
+
+export const wordsOf = (labels) => labels.flatMap(({ lines }) => lines.map(({ text }) => text));
