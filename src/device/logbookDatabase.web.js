@@ -6,6 +6,8 @@ export { openMemoryDatabase as openThrowawayDatabase } from "./logbookFiles.js";
 
 // After a reload, the page that is going away holds the lock a moment longer.
 const LOCK_WAIT_MS = 2000;
+// Each write to a browser's storage is slow, so pages are large and a transaction writes each once.
+const STORAGE_SETTINGS = "PRAGMA page_size = 32768; PRAGMA cache_spill = OFF;";
 
 let ownsLogbook = false;
 
@@ -30,5 +32,9 @@ function explainRefusal(error) {
 export async function openLogbookDatabase() {
   if (!ownsLogbook) await claimLogbook().catch(explainRefusal);
   ownsLogbook = true;
-  return openStoredDatabase();
+  const database = await openStoredDatabase();
+  await database.execAsync(STORAGE_SETTINGS).catch((error) => {
+    throw unreadableLogbook(error);
+  });
+  return database;
 }

@@ -3,7 +3,10 @@ import { LogbookError, unreadableLogbook } from "./logbookError.js";
 import { MIGRATIONS } from "./schema.js";
 import { inTransaction } from "./workQueue.js";
 
+// An import touches pages all over each index. The cache takes memory only as it fills.
+const CACHE_KIB = 64 * 1024;
 const CONNECTION_SETTINGS = `
+  PRAGMA cache_size = -${CACHE_KIB};
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA temp_store = MEMORY;`;
