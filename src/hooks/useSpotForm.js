@@ -1,7 +1,7 @@
 // The form of one spot, held to the logbook's own rules.
-import { useMutation } from "@tanstack/react-query";
 import { useForm } from "react-hook-form";
 import { useDiscardGuard } from "./useDiscardGuard.js";
+import { useSaveOnce } from "./useSaveOnce.js";
 
 const toFieldErrors = (errors) =>
   Object.fromEntries(
@@ -23,10 +23,10 @@ export function useSpotForm({ values, check, save }) {
   });
   const { isDirty, isSubmitted } = form.formState;
   const guard = useDiscardGuard(isDirty);
-  const saving = useMutation({
-    mutationFn: save,
-    networkMode: "always",
-    onSuccess: (saved) => saved && guard.leave(),
+  const { saveOnce, isSaving } = useSaveOnce(async (typed) => {
+    const isSaved = Boolean(await save(typed));
+    if (isSaved) guard.leave();
+    return isSaved;
   });
 
   /** Sets a field as if it had been typed in. */
@@ -39,8 +39,7 @@ export function useSpotForm({ values, check, save }) {
     form: { control: form.control, setFocus: form.setFocus, fill },
     guard,
     isDirty,
-    // It stays so while the screen slides away, or a second tap would save a second spot.
-    isSaving: saving.isPending || Boolean(saving.data),
-    submit: form.handleSubmit((typed) => saving.mutate(typed)),
+    isSaving,
+    submit: form.handleSubmit((typed) => saveOnce(typed)),
   };
 }

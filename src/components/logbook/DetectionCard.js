@@ -1,8 +1,8 @@
 // What a session saw by itself, as a dashed card. Confirming it makes a spot.
-import { useMutation } from "@tanstack/react-query";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSettings, useWorld } from "../../hooks/useRuntime.js";
+import { useSaveOnce } from "../../hooks/useSaveOnce.js";
 import { useSpotting } from "../../hooks/useSpotting.js";
 import { spacing, TOUCH_TARGET_PT } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
@@ -15,17 +15,17 @@ import { altitudeWords, distanceWords, loggedName } from "./logWords.js";
 function ConfirmButton({ detection }) {
   const { logbook } = useWorld();
   const { saveSpot } = useSpotting();
-  const { mutate, isPending } = useMutation({
-    mutationFn: () => saveSpot((options) => logbook.detections.confirm(detection.id, options)),
-    networkMode: "always",
+  const { saveOnce, isSaving } = useSaveOnce(async () => {
+    const result = await saveSpot((options) => logbook.detections.confirm(detection.id, options));
+    return result?.outcome === "saved";
   });
   return (
     <Button
       label="I saw it"
       spokenLabel={`I saw it: confirm ${loggedName(detection)}`}
       icon="eye-outline"
-      disabled={isPending}
-      onPress={() => mutate()}
+      disabled={isSaving}
+      onPress={() => saveOnce()}
     />
   );
 }

@@ -5,6 +5,7 @@ import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme.js";
 import { LoadingBlocks, ReadFailure } from "../kit/Notices.js";
+import { KeptPlace } from "./KeptPlace";
 
 const SCREENS_READ_AHEAD = 2;
 // A new filter or order replaces the rows, so the list must not scroll to follow one of them.
@@ -25,24 +26,26 @@ export function PagedList({ testID, rows, renderItem, header, ...end }) {
   const list = useRef(null);
   useScrollToTop(list);
   return (
-    <FlashList
-      ref={list}
-      testID={testID}
-      data={rows}
-      renderItem={renderItem}
-      keyExtractor={keyOf}
-      getItemType={kindOf}
-      ListHeaderComponent={<View style={styles.gutter}>{header}</View>}
-      ListFooterComponent={
-        <View style={[styles.gutter, styles.end]}>
-          <ListEnd {...end} />
-        </View>
-      }
-      onEndReached={end.pages.loadMore}
-      onEndReachedThreshold={SCREENS_READ_AHEAD}
-      maintainVisibleContentPosition={STAY_PUT}
-      keyboardShouldPersistTaps="handled"
-    />
+    <KeptPlace>
+      <FlashList
+        ref={list}
+        testID={testID}
+        data={rows}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        ListHeaderComponent={<View style={styles.gutter}>{header}</View>}
+        ListFooterComponent={
+          <View style={[styles.gutter, styles.end]}>
+            <ListEnd {...end} />
+          </View>
+        }
+        onEndReached={end.pages.loadMore}
+        onEndReachedThreshold={SCREENS_READ_AHEAD}
+        maintainVisibleContentPosition={STAY_PUT}
+        keyboardShouldPersistTaps="handled"
+      />
+    </KeptPlace>
   );
 }
 
