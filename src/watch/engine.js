@@ -227,6 +227,11 @@ export function createEngine(parts) {
         await attempt(sessions.expireIfDue);
       }),
 
+    clearDiagnostics() {
+      poller.clearDiagnostics();
+      publishState();
+    },
+
     retryNow() {
       pace.hurry();
       refresh();

@@ -1,29 +1,30 @@
 // Asks the source and keeps the diagnostics. It is only ever handed the rounded position.
-import { OFFLINE_AFTER_MS } from "../config.js";
+import { FOREGROUND_POLL_MS, OFFLINE_AFTER_MS } from "../config.js";
 import { readRecords } from "../feed/records.js";
 import { queryRadiusNm } from "../sky/rounding.js";
 import { createAnswerDating } from "./clocks.js";
 
 const REPEATING = "The feed is repeating an old answer.";
+const NO_DIAGNOSTICS = {
+  lastFetchAt: null,
+  latencyMs: null,
+  errorCount: 0,
+  lastError: null,
+  lastErrorAt: null,
+  paceMs: FOREGROUND_POLL_MS,
+  lastRequest: null,
+  bytesReceived: 0,
+  longestGapMs: 0,
+  skippedRecords: 0,
+  lastProblem: null,
+};
 
 const wordsOf = (error) => error?.message || String(error);
 
 export function createPoller({ steady, source, pace }) {
   let dateAnswer = createAnswerDating();
   let lastAsk = null;
-  let diagnostics = {
-    lastFetchAt: null,
-    latencyMs: null,
-    errorCount: 0,
-    lastError: null,
-    lastErrorAt: null,
-    paceMs: pace.intervalMs(steady.now(), false),
-    lastRequest: null,
-    bytesReceived: 0,
-    longestGapMs: 0,
-    skippedRecords: 0,
-    lastProblem: null,
-  };
+  let diagnostics = NO_DIAGNOSTICS;
 
   function note(changes) {
     diagnostics = { ...diagnostics, ...changes };
@@ -85,6 +86,11 @@ export function createPoller({ steady, source, pace }) {
           note({ lastProblem: REPEATING });
       }
       note({ paceMs: pace.intervalMs(steady.now(), background) });
+    },
+
+    clearDiagnostics() {
+      diagnostics = NO_DIAGNOSTICS;
+      lastAsk = null;
     },
 
     startOver() {

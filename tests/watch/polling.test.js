@@ -89,6 +89,14 @@ test("through an outage the last sky stays, frozen, until the feed is back", asy
   expect(rig.engine.msUntilPoll()).toBe(5000);
 });
 
+test("cleared diagnostics keep nothing of the place or its errors", async () => {
+  const rig = await createEngineRig({ sky: { error: 500 } });
+  const untouched = rig.snapshot().diagnostics;
+  expect((await rig.step()).diagnostics).not.toEqual(untouched);
+  rig.engine.clearDiagnostics();
+  expect(rig.snapshot().diagnostics).toEqual(untouched);
+});
+
 test("a feed that never answers goes from loading to offline", async () => {
   const rig = await started({ sky: { error: 403 } });
   expect(rig.snapshot()).toMatchObject({ status: "loading", isFailing: true, isFrozen: false });
