@@ -10,7 +10,7 @@ import { darkPalette, spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
 import { Button } from "../kit/Button.js";
 import { Caution } from "../kit/Notices.js";
-import { ShareCard } from "./ShareCard.js";
+import { RecapCard } from "./RecapCard.js";
 
 const fileNameOf = ({ date }) => `${APP_NAME} ${date}.png`.toLowerCase().replaceAll(" ", "-");
 
@@ -33,7 +33,7 @@ export function SharePreview({ facts, onClose }) {
       <PaletteContext value={darkPalette}>
         <View style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom }]}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.stage}>
-            <ShareCard ref={card} facts={facts} />
+            <RecapCard ref={card} facts={facts} />
             <AppText variant="note" tone="secondaryText" isCentred>
               It holds no coordinates and no place name.
             </AppText>

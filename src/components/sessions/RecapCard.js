@@ -49,7 +49,7 @@ const linesOf = (lines, look) =>
   ));
 
 /** `facts` comes from `cardFactsOf`. It is drawn in the palette that surrounds it. */
-export function ShareCard({ facts, ref }) {
+export function RecapCard({ facts, ref }) {
   const styles = useStyles(stylesFor);
   const { closest, newTypeLines, isDemo } = facts;
   return (
