@@ -9,7 +9,6 @@ import { CrashGuard } from "./src/components/kit/CrashGuard.js";
 import { ConfirmationHost } from "./src/components/shell/ConfirmationHost.js";
 import { DemoStrip } from "./src/components/shell/DemoStrip.js";
 import { PaletteRoot } from "./src/components/shell/PaletteRoot.js";
-import { ToastHost } from "./src/components/shell/ToastHost.js";
 import { queryClient } from "./src/hooks/queryClient.js";
 import { useEngineDriver } from "./src/hooks/useEngineDriver.js";
 import { useLogbookRefresh } from "./src/hooks/useLogbookQuery.js";
@@ -31,7 +30,6 @@ function RunningApp() {
         <CrashGuard what="This screen">
           <AppNavigator />
         </CrashGuard>
-        <ToastHost />
         <ConfirmationHost />
       </SafeAreaProvider>
     </PaletteRoot>

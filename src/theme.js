@@ -72,6 +72,7 @@ export const textStyles = {
   smallStrong: textStyle(typefaces.medium, 13, 18),
   label: textStyle(typefaces.strong, 11, 15, capitals(2.6)),
   narrowLabel: textStyle(typefaces.strong, 11, 15, capitals(0.8)),
+  nameplate: textStyle(typefaces.strong, 11, 15, capitals(2.6)),
   tab: textStyle(typefaces.strong, 11, 15, capitals(1.4)),
   tag: textStyle(typefaces.medium, 11, 15),
   figure: textStyle(typefaces.measured, 13, 18),

@@ -8,13 +8,7 @@ import { Caution, LoadingBlocks, Notice } from "../components/kit/Notices.js";
 import { Page } from "../components/kit/Page.js";
 import { Panel } from "../components/kit/Panel.js";
 import { TagGroup } from "../components/kit/Tag.js";
-import {
-  estimated,
-  approachWord,
-  climbTrend,
-  tagsOf,
-  wasJustSpotted,
-} from "../components/sky/aircraftWords.js";
+import { estimated, approachWord, climbTrend, tagsOf } from "../components/sky/aircraftWords.js";
 import { SkyDial } from "../components/sky/SkyDial.js";
 import { SpotActions } from "../components/sky/SpotActions.js";
 import { FEED_CREDIT } from "../config.js";
@@ -96,13 +90,10 @@ export function AircraftScreen({ route }) {
   const { identity, registration } = aircraft;
   const name = aircraftLabel(aircraft);
   const isLive = !isGone && !sky.isFrozen;
-  const isSpotted = wasJustSpotted(aircraft, sky.time);
   return (
     <Page
       hasBack
-      footer={
-        <SpotActions kind="filled" aircraft={aircraft} isSpotted={isSpotted} canPoint={isLive} />
-      }
+      footer={<SpotActions kind="filled" aircraft={aircraft} time={sky.time} canPoint={isLive} />}
     >
       <PageHeading
         variant="statement"

@@ -8,7 +8,7 @@ import {
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useCallback, useEffect, useMemo, useState } from "react";
 import { CrashGuard } from "../components/kit/CrashGuard.js";
-import { NudgeBanner } from "../components/shell/NudgeBanner.js";
+import { MessageStack } from "../components/shell/MessageStack.js";
 import { TabBar } from "../components/shell/TabBar.js";
 import { APP_NAME } from "../config.js";
 import { onNudgeOpened } from "../device/notifications";
@@ -72,7 +72,7 @@ function ScreenStack({ isOnboarding }) {
           <NativeStack.Screen key={route.name} {...route} />
         ))}
       </NativeStack.Navigator>
-      <NudgeBanner onOpen={openAircraft} />
+      <MessageStack onOpenAircraft={openAircraft} />
     </NavigationContainer>
   );
 }

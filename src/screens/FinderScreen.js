@@ -4,18 +4,18 @@ import { ArrowGuide } from "../components/finder/ArrowGuide.js";
 import { FinderMiddle } from "../components/finder/FinderMiddle.js";
 import { TextGuide } from "../components/finder/TextGuide.js";
 import { AppText } from "../components/kit/AppText.js";
-import { Button, RoundButton } from "../components/kit/Button.js";
+import { RoundButton } from "../components/kit/Button.js";
 import { PageHeading } from "../components/kit/Headings.js";
 import { Notice } from "../components/kit/Notices.js";
 import { Page } from "../components/kit/Page.js";
 import { estimated } from "../components/sky/aircraftWords.js";
+import { SpotButton } from "../components/sky/SpotActions.js";
 import { FEED_CREDIT } from "../config.js";
 import { aircraftLabel, formatDistance, joinFacts, typeLabel } from "../format.js";
 import { useAircraft } from "../hooks/useAircraft.js";
 import { useStyles } from "../hooks/usePalette.js";
 import { usePointing } from "../hooks/usePointing.js";
 import { useSettings, useWorld } from "../hooks/useRuntime.js";
-import { useSpotting } from "../hooks/useSpotting.js";
 import { spacing } from "../theme.js";
 
 const STATUS_BAR_PT = 3;
@@ -31,20 +31,12 @@ export function FinderScreen({ navigation, route }) {
   const { hex } = route.params;
   const { isDemo } = useWorld();
   const { units } = useSettings();
-  const { markSpotted } = useSpotting();
   const { aircraft, isGone, sky } = useAircraft(hex);
   const obstacle = reasonNotToAim({ aircraft, isGone, sky });
   const { sensors, guidance } = usePointing(obstacle ? null : hex);
   const isAiming = !obstacle && guidance !== null;
   const distance = !isGone && estimated(aircraft, formatDistance(aircraft.distanceKm, units));
-  const footer = aircraft && (
-    <Button
-      kind="filled"
-      icon="eye-outline"
-      label="Mark Spotted"
-      onPress={() => markSpotted(aircraft)}
-    />
-  );
+  const footer = aircraft && <SpotButton kind="filled" aircraft={aircraft} time={sky.time} />;
 
   return (
     <Page isBare footer={footer}>

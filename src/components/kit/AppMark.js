@@ -25,7 +25,7 @@ export function AppMark({ style }) {
   return (
     <View style={[styles.line, style]}>
       <MarkDrawing />
-      <AppText variant="label" tone="accent" style={styles.name}>
+      <AppText variant="nameplate" tone="accent" style={styles.name}>
         {APP_NAME}
       </AppText>
     </View>

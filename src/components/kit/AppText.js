@@ -11,8 +11,8 @@ const LARGE_FACE_MOST_SCALE = 1.3;
 const SMALL_FACE_MOST_SCALE = 2;
 
 function mostScaleOf(variant) {
-  // As in the system's own tab bars, four labels must always fit side by side.
-  if (variant === "tab") return 1;
+  // As in the system's own bars, these keep their size and leave the room to the content.
+  if (variant === "tab" || variant === "nameplate") return 1;
   const isLargeFace = textStyles[variant].fontSize >= LARGE_FACE_PT;
   return isLargeFace ? LARGE_FACE_MOST_SCALE : SMALL_FACE_MOST_SCALE;
 }

@@ -1,6 +1,6 @@
 // Choosing one of a few, and switching a filter on or off.
 import { View } from "react-native";
-import { useStyles } from "../../hooks/usePalette.js";
+import { useIsLargeText, useStyles } from "../../hooks/usePalette.js";
 import { corners, spacing } from "../../theme.js";
 import { AppText } from "./AppText.js";
 import { Icon } from "./Icon.js";
@@ -9,6 +9,7 @@ import { Tappable } from "./Tappable.js";
 /** `options` is a list of `{ value, label }`. Its segments have the role "radio". */
 export function SegmentPicker({ label, options, value, onChange, style }) {
   const styles = useStyles(stylesFor);
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -20,7 +21,7 @@ export function SegmentPicker({ label, options, value, onChange, style }) {
             label={option.label}
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, isLargeText && styles.asWideAsWords, isChosen && styles.chosen]}
           >
             <AppText variant="smallStrong" tone={isChosen ? "accent" : "secondaryText"} isCentred>
               {option.label}
@@ -65,12 +66,14 @@ export function ChipGroup({ style, ...rest }) {
 const stylesFor = (palette) => ({
   track: {
     flexDirection: "row",
+    flexWrap: "wrap",
     borderRadius: corners.input,
     borderWidth: 1,
     borderColor: palette.hairline,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     margin: -1,
     justifyContent: "center",
     padding: spacing.hair,
@@ -78,6 +81,7 @@ const stylesFor = (palette) => ({
     borderWidth: 1,
     borderColor: "transparent",
   },
+  asWideAsWords: { flexBasis: "auto", maxWidth: "100%" },
   chosen: { borderColor: palette.accent, backgroundColor: palette.prominent },
   pressed: { backgroundColor: palette.pressed },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.tight },

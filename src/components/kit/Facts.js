@@ -1,10 +1,12 @@
 // A ruled label and value, and a card of counts split by hairlines.
 import { View } from "react-native";
 import { formatCount } from "../../format.js";
-import { useIsLargeText, useStyles } from "../../hooks/usePalette.js";
+import { useStyles, useTextScale } from "../../hooks/usePalette.js";
 import { spacing } from "../../theme.js";
 import { AppText } from "./AppText.js";
 import { Panel } from "./Panel.js";
+
+const MOST_COLUMNS_AT_USUAL_SIZE = 4.5;
 
 /** A value that `isMeasured` is set in mono. */
 export function FactLine({ label, value, isMeasured, tone, testID }) {
@@ -27,7 +29,7 @@ export function FactLine({ label, value, isMeasured, tone, testID }) {
 /** `counts` is a list of `{ label, value }`. Each is read out as "12 tails". */
 export function CountStrip({ counts, style }) {
   const styles = useStyles(stylesFor);
-  const isStacked = useIsLargeText() && counts.length > 2;
+  const isStacked = useTextScale() * counts.length > MOST_COLUMNS_AT_USUAL_SIZE;
   return (
     <Panel isFlush style={[!isStacked && styles.strip, style]}>
       {counts.map(({ label, value }, index) => {

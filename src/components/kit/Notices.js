@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useStyles } from "../../hooks/usePalette.js";
 import { corners, spacing } from "../../theme.js";
 import { AppText } from "./AppText.js";
-import { Button } from "./Button.js";
+import { Button, RoundButton } from "./Button.js";
 import { Icon } from "./Icon.js";
 
 const BLOCK_HEIGHT_PT = 56;
@@ -49,7 +49,7 @@ export function LoadingBlocks({ label = "Loading", count = 4, height = BLOCK_HEI
 }
 
 /** `tone` is accent or danger. `actions` is a list of `{ label, onPress }`. */
-export function Caution({ message, tone = "accent", icon, actions = [], style }) {
+export function Caution({ message, tone = "accent", icon, actions = [], onDismiss, style }) {
   const styles = useStyles(stylesFor);
   return (
     <View style={[styles.caution, styles[tone], style]}>
@@ -58,6 +58,16 @@ export function Caution({ message, tone = "accent", icon, actions = [], style })
         <AppText variant="small" style={styles.message}>
           {message}
         </AppText>
+        {onDismiss && (
+          <RoundButton
+            isBare
+            icon="close"
+            tone="secondaryText"
+            label="Hide this warning"
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
+        )}
       </View>
       {actions.length > 0 && (
         <View style={styles.cautionActions}>
@@ -80,6 +90,7 @@ const stylesFor = (palette) => ({
   danger: { backgroundColor: palette.dangerTint },
   cautionLine: { flexDirection: "row", gap: spacing.tight, padding: spacing.snug },
   message: { flex: 1 },
+  dismiss: { margin: -spacing.snug, marginLeft: 0 },
   cautionActions: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -1,16 +1,18 @@
 // A short message in ink that floats over the page, speaks itself, and leaves after a while.
 import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
-import { PaletteContext, useStyles } from "../../hooks/usePalette.js";
+import { PaletteContext, useIsLargeText, useStyles } from "../../hooks/usePalette.js";
 import { corners, darkPalette, spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
 import { Button, RoundButton } from "../kit/Button.js";
 import { Icon } from "../kit/Icon.js";
+import { Tappable } from "../kit/Tappable.js";
 
-/** `message` is `{ title, detail, tone, action }`. `onDismiss` must be stable. */
-export function FloatingMessage({ message, icon, stayMs, onDismiss, style }) {
+/** `message` is `{ title, detail, tone, action, onOpen }`. `onDismiss` must be stable. */
+export function FloatingMessage({ message, icon, stayMs, onDismiss }) {
   const styles = useStyles(stylesFor);
-  const { title, detail, tone, action } = message;
+  const isLargeText = useIsLargeText();
+  const { title, detail, tone, action, onOpen } = message;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.detail ?? ""}`);
@@ -18,24 +20,35 @@ export function FloatingMessage({ message, icon, stayMs, onDismiss, style }) {
     return () => clearTimeout(timer);
   }, [message, stayMs, onDismiss]);
 
-  function act() {
+  const thenDismiss = (act) => () => {
     onDismiss();
-    action.onPress();
-  }
+    act();
+  };
+  const Words = onOpen ? Tappable : View;
+  const opening = onOpen && { label: `Open ${title}. ${detail}`, onPress: thenDismiss(onOpen) };
 
   return (
     <PaletteContext value={darkPalette}>
-      <View role={tone === "danger" ? "alert" : "status"} style={[styles.message, style]}>
+      <View role={tone === "danger" ? "alert" : "status"} style={styles.message}>
         <Icon name={icon} tone={tone} size="large" />
-        <View style={styles.words}>
-          <AppText variant="bodyStrong">{title}</AppText>
-          {detail ? (
-            <AppText variant="small" tone="secondaryText">
-              {detail}
-            </AppText>
-          ) : null}
+        <View style={[styles.body, !isLargeText && styles.sideBySide]}>
+          <Words style={styles.words} {...opening}>
+            <AppText variant="bodyStrong">{title}</AppText>
+            {detail ? (
+              <AppText variant="small" tone="secondaryText">
+                {detail}
+              </AppText>
+            ) : null}
+          </Words>
+          {action && (
+            <Button
+              kind="plain"
+              label={action.label}
+              onPress={thenDismiss(action.onPress)}
+              style={styles.action}
+            />
+          )}
         </View>
-        {action && <Button kind="plain" label={action.label} onPress={act} style={styles.action} />}
         <RoundButton isBare icon="close" tone="secondaryText" label="Dismiss" onPress={onDismiss} />
       </View>
     </PaletteContext>
@@ -44,9 +57,6 @@ export function FloatingMessage({ message, icon, stayMs, onDismiss, style }) {
 
 const stylesFor = () => ({
   message: {
-    position: "absolute",
-    left: spacing.snug,
-    right: spacing.snug,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: spacing.snug,
@@ -56,6 +66,8 @@ const stylesFor = () => ({
     borderColor: darkPalette.outline,
     backgroundColor: darkPalette.prominent,
   },
-  words: { flex: 1, marginLeft: spacing.snug },
+  body: { flex: 1, marginLeft: spacing.snug },
+  sideBySide: { flexDirection: "row", alignItems: "center" },
+  words: { flexGrow: 1, flexShrink: 1, justifyContent: "center" },
   action: { paddingHorizontal: spacing.tight },
 });

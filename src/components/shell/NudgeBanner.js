@@ -1,8 +1,6 @@
 // A nudge inside the app, for when notifications are denied. A burst waits its turn.
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWorld } from "../../hooks/useRuntime.js";
-import { spacing } from "../../theme.js";
 import { FloatingMessage } from "./FloatingMessage.js";
 
 const STAY_MS = 8000;
@@ -14,14 +12,17 @@ const byUrgency = (first, second) => Number(second.isUrgent) - Number(first.isUr
 
 export function NudgeBanner({ onOpen }) {
   const { nudgeChannel } = useWorld();
-  const { top } = useSafeAreaInsets();
   const [queue, setQueue] = useState([]);
   const dismiss = useCallback(() => setQueue((waiting) => waiting.slice(1)), []);
 
   useEffect(
     () =>
       nudgeChannel.subscribe((nudge) =>
-        setQueue((waiting) => [...waiting, nudge].sort(byUrgency).slice(0, LONGEST_QUEUE)),
+        setQueue((waiting) =>
+          [...waiting.filter(({ hex }) => hex !== nudge.hex), nudge]
+            .sort(byUrgency)
+            .slice(0, LONGEST_QUEUE),
+        ),
       ),
     [nudgeChannel],
   );
@@ -33,7 +34,7 @@ export function NudgeBanner({ onOpen }) {
         title: nudge.title,
         detail: nudge.body,
         tone: nudge.isUrgent ? "danger" : "accent",
-        action: { label: "Open", onPress: () => onOpen(nudge.hex) },
+        onOpen: () => onOpen(nudge.hex),
       },
     [nudge, onOpen],
   );
@@ -44,7 +45,6 @@ export function NudgeBanner({ onOpen }) {
       icon="notifications-outline"
       stayMs={queue.length > 1 && !nudge.isUrgent ? BUSY_STAY_MS : STAY_MS}
       onDismiss={dismiss}
-      style={{ top: top + spacing.hair }}
     />
   );
 }

@@ -28,14 +28,14 @@ export function NearestFacts({ aircraft, ahead, units, label, isGrey }) {
   const { identity, route, registration } = aircraft;
   return (
     <>
+      <AppText variant="label" tone={isGrey ? tone : "accent"}>
+        {label}
+      </AppText>
+      <AppText variant="statement" tone={tone}>
+        {name}
+      </AppText>
       <View style={styles.top}>
         <View style={styles.names}>
-          <AppText variant="label" tone={isGrey ? tone : "accent"}>
-            {label}
-          </AppText>
-          <AppText variant="statement" tone={tone}>
-            {name}
-          </AppText>
           <AppText variant="bodyStrong" tone={tone}>
             {typeLabel(aircraft)}
           </AppText>
@@ -45,10 +45,14 @@ export function NearestFacts({ aircraft, ahead, units, label, isGrey }) {
           <AppText variant="small" tone="secondaryText">
             {routeCities(route)}
           </AppText>
+          <TagGroup tags={tagsOf(aircraft)} style={styles.tags} />
         </View>
-        {!isLargeText && <SkyDial aircraft={aircraft} ahead={ahead} size={DIAL_PT} tone={tone} />}
+        {!isLargeText && (
+          <View style={styles.dial}>
+            <SkyDial aircraft={aircraft} ahead={ahead} size={DIAL_PT} tone={tone} />
+          </View>
+        )}
       </View>
-      <TagGroup tags={tagsOf(aircraft)} style={styles.tags} />
       <Divider style={styles.rule} />
       <View style={styles.figures}>
         <AppText variant="figureLarge" tone={tone}>
@@ -111,6 +115,8 @@ const stylesFor = (palette) => ({
   facts: { padding: spacing.base, paddingBottom: spacing.snug, borderRadius: corners.hero },
   top: { flexDirection: "row" },
   names: { flex: 1 },
+  // Its top holds only the letter N, which can stand beside the longest callsign.
+  dial: { marginTop: -spacing.base, marginRight: -spacing.hair, marginBottom: -spacing.hair },
   tags: { marginTop: spacing.tight },
   rule: { marginVertical: spacing.snug },
   figures: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.base },

@@ -125,7 +125,7 @@ const stylesFor = (palette) => ({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",
-    columnGap: spacing.tight,
+    gap: spacing.tight,
     paddingVertical: spacing.tight,
   },
   wrapping: { flexWrap: "wrap" },

@@ -8,7 +8,6 @@ import { CrashGuard } from "../kit/CrashGuard.js";
 import { GroupHeading } from "../kit/Headings.js";
 import { LockScreenPanel } from "../LockScreenPanel";
 import { AircraftRow } from "./AircraftRow.js";
-import { wasJustSpotted } from "./aircraftWords.js";
 import { groupItems } from "./listItems.js";
 import { NearestCard } from "./NearestCard.js";
 import { NextPassCard } from "./NextPassCard.js";
@@ -28,11 +27,7 @@ function Nearest({ aircraft, sky, units, onOpen }) {
         isGrey={sky.isFrozen}
         onOpen={onOpen}
       >
-        <SpotActions
-          aircraft={aircraft}
-          isSpotted={wasJustSpotted(aircraft, sky.time)}
-          canPoint={!sky.isFrozen}
-        />
+        <SpotActions aircraft={aircraft} time={sky.time} canPoint={!sky.isFrozen} />
       </NearestCard>
     </CrashGuard>
   );

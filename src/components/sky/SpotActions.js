@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSpotting } from "../../hooks/useSpotting.js";
 import { spacing } from "../../theme.js";
 import { Button } from "../kit/Button.js";
+import { wasJustSpotted } from "./aircraftWords.js";
 
 const PointButton = memo(function PointButton({ hex, disabled }) {
   const navigation = useNavigation();
@@ -19,18 +20,25 @@ const PointButton = memo(function PointButton({ hex, disabled }) {
   );
 });
 
-export function SpotActions({ aircraft, isSpotted, canPoint = true, kind = "outlined" }) {
+export function SpotButton({ aircraft, time, kind = "outlined", style }) {
   const { markSpotted } = useSpotting();
+  const isSpotted = wasJustSpotted(aircraft, time);
+  return (
+    <Button
+      label={isSpotted ? "Spotted" : "Mark Spotted"}
+      icon={isSpotted ? "checkmark" : "eye-outline"}
+      kind={isSpotted ? "done" : kind}
+      onPress={() => markSpotted(aircraft)}
+      style={style}
+    />
+  );
+}
+
+export function SpotActions({ canPoint, ...spot }) {
   return (
     <View style={styles.actions}>
-      <Button
-        label={isSpotted ? "Spotted" : "Mark Spotted"}
-        icon={isSpotted ? "checkmark" : "eye-outline"}
-        kind={isSpotted ? "done" : kind}
-        onPress={() => markSpotted(aircraft)}
-        style={styles.mark}
-      />
-      <PointButton hex={aircraft.hex} disabled={!canPoint} />
+      <SpotButton {...spot} style={styles.mark} />
+      <PointButton hex={spot.aircraft.hex} disabled={!canPoint} />
     </View>
   );
 }

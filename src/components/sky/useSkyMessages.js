@@ -1,5 +1,6 @@
 // What Sky says instead of aircraft (a notice) and alongside them (cautions), in every view.
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { formatRadius, formatSpan } from "../../format.js";
 import { attempt } from "../../hooks/prompts.js";
@@ -82,6 +83,8 @@ export function useSkyMessages({ sky, shownCount, onClearFilters }) {
   const settings = useSettings();
   const ways = useWaysOn();
   const { backgroundWarning } = useStore(useRuntime().sessionSupport);
+  const [warnedSessionId, setWarnedSessionId] = useState(null);
+  const isUnwarned = sky.session && sky.session.id !== warnedSessionId;
   const isCutOff = sky.status === "offline" || !sky.lastSuccessAt;
 
   const cautions = [
@@ -97,7 +100,12 @@ export function useSkyMessages({ sky, shownCount, onClearFilters }) {
       message: APPROXIMATE_WARNING,
       actions: [ways.locate],
     },
-    sky.session && backgroundWarning && { name: "background", message: backgroundWarning },
+    isUnwarned &&
+      backgroundWarning && {
+        name: "background",
+        message: backgroundWarning,
+        onDismiss: () => setWarnedSessionId(sky.session.id),
+      },
   ].filter(Boolean);
 
   return {

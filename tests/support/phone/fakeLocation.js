@@ -7,8 +7,8 @@ export const fixOf = ({ position }) => ({
     latitude: position.lat,
     longitude: position.lon,
     altitude: position.altitudeM ?? null,
-    accuracy: 5,
-    altitudeAccuracy: -1,
+    accuracy: position.accuracyM ?? 5,
+    altitudeAccuracy: position.altitudeAccuracyM ?? -1,
   },
 });
 
@@ -19,7 +19,7 @@ export function fakeLocation(phone, run) {
   });
 
   const calls = {
-    hasServicesEnabledAsync: () => true,
+    hasServicesEnabledAsync: () => phone.allows.locationServices !== false,
     getForegroundPermissionsAsync: permission,
     requestForegroundPermissionsAsync() {
       phone.questions.push("location");
@@ -27,7 +27,7 @@ export function fakeLocation(phone, run) {
     },
     getLastKnownPositionAsync: () => null,
     watchPositionAsync(_options, onFix) {
-      onFix(fixOf(phone));
+      if (phone.position) onFix(fixOf(phone));
       return run.listen("fix", onFix);
     },
     watchHeadingAsync: (onHeading) => run.listen("heading", onHeading),

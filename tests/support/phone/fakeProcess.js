@@ -26,7 +26,7 @@ export function createProcess(onCrash) {
 
     listen(event, listener) {
       listeners.set(event, (listeners.get(event) ?? new Set()).add(listener));
-      return { remove: () => void listeners.get(event).delete(listener) };
+      return { remove: () => void listeners.get(event)?.delete(listener) };
     },
     emit(event, ...values) {
       for (const listener of [...(listeners.get(event) ?? [])]) listener(...values);
