@@ -64,6 +64,12 @@ test("Acceptance check 6: Spotted on the card makes a spot, one tail and one typ
   expect(await worldOf(runtime).logbook.life.counts()).toMatchObject({ tails: 1, types: 1 });
   expect(cardOf(phone).text).toContain("Logged");
   expect(Object.keys(cardOf(phone).buttons)).toEqual(["End"]);
+
+  await phone.setInFront(true);
+  await phone.settle(() => fireEvent.press(screen.getByLabelText(/^Life List/)));
+  await phone.wait(1);
+  expect(screen.getByLabelText(/^1 tail/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^1 type/)).toBeOnTheScreen();
 });
 
 test("the card gives the facts in the user's units, with the credit and no position", async () => {
