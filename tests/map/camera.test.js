@@ -67,7 +67,8 @@ test("no run of gestures loses the sky", () => {
   check.assert(
     check.property(check.array(move), (moves) => {
       const camera = moves.reduce(
-        (last, [x, y, factor]) => zoomCamera(panCamera(last, x, y, limits), factor, { x, y }, limits),
+        (last, [x, y, factor]) =>
+          zoomCamera(panCamera(last, x, y, limits), factor, { x, y }, limits),
         fitted,
       );
       expect(gapBetween(camera, HOME_PLACE)).toBeLessThan(75.001);

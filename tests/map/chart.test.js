@@ -34,7 +34,9 @@ test("every radius, unit and text size has rings and compass points, and no word
       expect(rings.every((ring) => ring.radiusPt < radiusPt)).toBe(true);
       expect(wordsOf(labels)).toEqual(expect.arrayContaining(["N", "E", "S", "W"]));
       const boxes = labels.map(({ box }) => box);
-      expect(boxes.filter((box) => boxes.some((one) => one !== box && overlaps(one, box)))).toEqual([]);
+      expect(boxes.filter((box) => boxes.some((one) => one !== box && overlaps(one, box)))).toEqual(
+        [],
+      );
     }),
   );
 });

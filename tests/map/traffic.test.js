@@ -134,6 +134,7 @@ test("a tap means the nearest marker within a thumb's reach", () => {
 });
 
 test("taps take stacked aircraft in turn", () => {
-  const tap = (selectedHex) => pickAt(trafficOf(huddle(2), { selectedHex }), { x: 238, y: 200 }).key;
+  const tap = (selectedHex) =>
+    pickAt(trafficOf(huddle(2), { selectedHex }), { x: 238, y: 200 }).key;
   expect([tap(null), tap("a0"), tap("a1")]).toEqual(["a0", "a1", "a0"]);
 });

@@ -45,6 +45,7 @@ function createGesture({ live, reported, limits, width, height, settle, flyTo, o
   }
 
   const pan = Gesture.Pan()
+    .withTestId("map-pan")
     .averageTouches(true)
     .minDistance(TAP_SLIP_PT)
     .onChange(({ changeX, changeY }) => {
