@@ -10,6 +10,8 @@ const SEPARATORS = [",", ";", "\t", "|"];
 const HEADER_SEARCH_ROWS = 40;
 const HEADER_SEARCH_CHARACTERS = 64 * 1024;
 const LIMIT_COLUMNS = 500;
+const LIMIT_LINE_CHARACTERS = 100_000;
+const OVERLONG_LINE = new RegExp(`^.{${LIMIT_LINE_CHARACTERS + 1}}`, "m");
 // Reading by chunks keeps a file of nothing but line breaks from becoming one vast array.
 const PARSE_CHUNK_CHARACTERS = 1024 * 1024;
 
@@ -30,32 +32,41 @@ function findHeader(text) {
   return best.score > 0 ? best : null;
 }
 
+function checkRowCount(count) {
+  if (count <= IMPORT_LIMIT_ROWS) return;
+  throw refusedFile(
+    `This file has more than ${formatCount(IMPORT_LIMIT_ROWS)} rows. Split it, and import each part.`,
+  );
+}
+
 /** The rows that hold anything, each numbered as a spreadsheet numbers it. */
 function parseRows(text, delimiter) {
   const rows = [];
   let row = 0;
-  Papa.parse(text, {
-    delimiter,
-    newline: "\n",
-    chunkSize: PARSE_CHUNK_CHARACTERS,
-    step({ data: cells, errors }) {
+  function readChunk({ data, errors }) {
+    // A stray quote swallows the rows after it, so going on would lose them unseen. One error in
+    // the row that a chunk cuts short may be due to the cut; the next chunk reads that row again.
+    if (errors.length > 1 || errors[0]?.row < data.length) {
+      throw refusedFile(
+        `Row ${row + errors[0].row + 1} has a quotation mark (") that is not closed where its cell ends. Remove or double it, and try again.`,
+      );
+    }
+    for (const cells of data) {
       row += 1;
-      // A stray quote swallows the rows after it, so going on would lose them unseen.
-      if (errors.length > 0) {
-        throw refusedFile(
-          `Row ${row} has a quotation mark (") that is not closed where its cell ends. Remove or double it, and try again.`,
-        );
-      }
       if (cells.length > LIMIT_COLUMNS) {
         throw refusedFile(`Row ${row} has more than ${LIMIT_COLUMNS} columns.`);
       }
       if (cells.some(isFilled)) rows.push({ row, cells });
-      if (rows.length > IMPORT_LIMIT_ROWS) {
-        throw refusedFile(
-          `This file has more than ${formatCount(IMPORT_LIMIT_ROWS)} rows. Split it, and import each part.`,
-        );
-      }
-    },
+    }
+    checkRowCount(rows.length);
+    // Papa goes from chunk to chunk by recursion, which would keep every chunk's rows alive.
+    data.length = 0;
+  }
+  Papa.parse(text, {
+    delimiter,
+    newline: "\n",
+    chunkSize: PARSE_CHUNK_CHARACTERS,
+    chunk: readChunk,
   });
   return rows;
 }
@@ -105,6 +116,7 @@ function readBareList(text) {
     .slice(0, HEADER_SEARCH_ROWS)
     .findIndex(({ cells }) => cells.some(isCivilRegistration) || !isTitle(cells.join(" ").trim()));
   const list = lines.slice(Math.max(0, start));
+  checkRowCount(list.reduce((count, { cells }) => count + cells.length, 0));
   const tableRow = list.find(({ cells }) => cells.length > 1 && !cells.every(isCivilRegistration));
   if (tableRow) {
     throw refusedFile(
@@ -121,6 +133,11 @@ function readBareList(text) {
 /** `{ records: [{ row, fields, problem }], unread }`, where `fields` holds cells as text. */
 export function readTable(rawText) {
   const text = rawText.replace(/\r+\n?/g, "\n");
+  if (OVERLONG_LINE.test(text)) {
+    throw refusedFile(
+      `This file has a line of more than ${formatCount(LIMIT_LINE_CHARACTERS)} characters, so it is not a log.`,
+    );
+  }
   const header = findHeader(text);
   return header ? readHeadedTable(text, header) : readBareList(text);
 }

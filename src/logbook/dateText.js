@@ -19,8 +19,9 @@ const LONGEST_DATE_CHARACTERS = 60;
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s*/;
 const ORDINAL = /(\d)(st|nd|rd|th)\b(\s+of\b)?/;
 const TIME_AFTER_DATE = /^(.*?\d)(?:t|,?\s+(?:at\s+)?)(\d{1,2}(?::\d\d|\s*[ap]\.?m).*)$/;
+// Zone names such as BST mean different offsets in different places, so such a time counts as local.
 const TIME =
-  /^(\d{1,2})(?:[:.h]?(\d\d))?(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(z|utc|gmt)?\s*(?:([+-])(\d{1,2}):?(\d\d)?)?$/;
+  /^(\d{1,2})(?:[:.h]?(\d\d))?(?::(\d\d)(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(?:(z|utc|gmt)|[a-z]{1,3}[sde]t)?\s*(?:([+-])(\d{1,2}):?(\d\d)?)?$/;
 const LARGEST_OFFSET_MIN = 14 * 60;
 // A date cell that lost its format is saved as the number of days since this one.
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);

@@ -53,7 +53,7 @@ export function createWorkQueue(database) {
         const result = await inTransaction(database, () => work(database, touch));
         if (topics.size > 0) announce([...topics]);
         return result;
-      }, "Not saved: the logbook could not be written. Nothing was changed, so try again."),
+      }, "Not saved: the logbook could not be written. Nothing was changed. Check for free space, and try again."),
 
     /** For work that SQLite refuses inside a transaction. */
     maintain: (work, failureMessage) => enqueue(() => work(database), failureMessage),

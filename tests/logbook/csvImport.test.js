@@ -35,6 +35,7 @@ test.each([
   ["14 March '98", "1998-03-14", null],
   ["2024-03-14T23:30:15.250-08:00", "2024-03-14", "23:30:15"],
   ["2024-03-14 00:05 UTC", "2024-03-14", "00:05:00"],
+  ["14 Jun 2024 9:15 pm BST", "2024-06-14", "21:15:00"],
   ["5/5/2024", "2024-05-05", null],
   ["n/a", null, null],
 ])("reads the date %s", async (text, day, time) => {
@@ -132,6 +133,9 @@ test.each([
   ["columns with no header", "G-XLEA,A388,2024-03-14", /Row 1 .* no header/],
   ["an open quote", 'Reg,Note\nG-XLEA,"Low\nG-XLEB,High\n', /Row 2 has a quotation mark/],
   ["a backup", '{"format":"live-plane-spotting-backup"}', /Restore a backup/],
+  ["one endless line", ",".repeat(100_001), /more than 100,000 characters/],
+  ["stray quotes", `Reg\nN1A\n${'"a"b\n'.repeat(500_000)}`, /Row 3 has a quotation mark/],
+  ["too many in a list", `${"N1A,".repeat(400)}\n`.repeat(501), /more than 200,000 rows/],
   ["too many rows", "N1\n".repeat(IMPORT_LIMIT_ROWS + 1), /more than 200,000 rows/],
 ])("refuses a file of %s", async (_, content, message) => {
   await expect(readCsv(content)).rejects.toThrow(message);
