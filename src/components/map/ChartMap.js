@@ -6,6 +6,10 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { PrintedChart, Traffic } from "./ChartLayers.js";
 import { useChartGestures } from "./useChartGestures.js";
 
+// The scale between the two layers. It is midway through the zoom, since Android drops a transform
+// that shrinks a view to almost nothing.
+const SHEET_PT_PER_KM = 16;
+
 /**
  * The outer layer applies the live camera, and the inner one undoes the camera of the drawing.
  * A new drawing and its undoing arrive in one commit, so nothing jumps under a finger.
@@ -15,11 +19,21 @@ export const ChartMap = memo(function ChartMap({ chart, traffic, lens, isShown, 
   const { gesture, live } = useChartGestures({ lens, surface, isShown, onTap });
   const throughLiveCamera = useAnimatedStyle(() => {
     const { x, y, kmPerPt } = live.get();
-    return { transform: [{ scale: 1 / kmPerPt }, { translateX: -x }, { translateY: -y }] };
+    return {
+      transform: [
+        { scale: 1 / (kmPerPt * SHEET_PT_PER_KM) },
+        { translateX: -x * SHEET_PT_PER_KM },
+        { translateY: -y * SHEET_PT_PER_KM },
+      ],
+    };
   });
   const { view } = chart;
   const ontoSheet = {
-    transform: [{ translateX: view.x }, { translateY: view.y }, { scale: view.kmPerPt }],
+    transform: [
+      { translateX: view.x * SHEET_PT_PER_KM },
+      { translateY: view.y * SHEET_PT_PER_KM },
+      { scale: view.kmPerPt * SHEET_PT_PER_KM },
+    ],
   };
 
   return (

@@ -24,7 +24,7 @@ export function MapHint() {
   return (
     <View style={useStyles(stylesFor).hint}>
       <AppText variant="note" tone="secondaryText" isCentred>
-        Nothing is overhead. Tap an aircraft to see where to look.
+        Tap an aircraft to see where to look.
       </AppText>
     </View>
   );
