@@ -43,11 +43,12 @@ async function askWithBackup(makeBackup) {
 
 export function useClearAllData() {
   const { clearAllData, leaveDemo } = useRuntime();
-  const { isDemo } = useWorld();
+  const { engine, isDemo } = useWorld();
   const makeBackup = useBackup();
 
   async function clear() {
     await clearAllData();
+    engine.clearDiagnostics();
     // A screen shows its last read while it reads again, and that would be the old logbook.
     queryClient.removeQueries({ queryKey: ["logbook"] });
     showToast({ title: "All data cleared" });

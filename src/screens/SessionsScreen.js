@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { PageHeading } from "../components/kit/Headings.js";
 import { LoadingBlocks, Notice, ReadFailure } from "../components/kit/Notices.js";
 import { Page } from "../components/kit/Page.js";
+import { KeptPlace } from "../components/logbook/KeptPlace";
 import { SessionRow } from "../components/sessions/SessionRow.js";
 import { useDeleteSession, useSessionList } from "../hooks/useSessions.js";
 import { spacing } from "../theme.js";
@@ -33,20 +34,22 @@ export function SessionsScreen({ navigation }) {
   const open = ({ id }) => navigation.navigate("Recap", { sessionId: id });
   return (
     <Page isBare>
-      <FlashList
-        ref={list}
-        data={query.isError ? [] : query.data}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <SessionRow session={item} onOpen={open} onDelete={deleteSession} />
-        )}
-        ListHeaderComponent={<PageHeading variant="titleItalic" title="Your sessions." />}
-        ListEmptyComponent={
-          <NoSessions query={query} onGoToSky={() => navigation.navigate("Sky")} />
-        }
-        maintainVisibleContentPosition={NO_ANCHOR}
-        contentContainerStyle={styles.content}
-      />
+      <KeptPlace>
+        <FlashList
+          ref={list}
+          data={query.isError ? [] : query.data}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <SessionRow session={item} onOpen={open} onDelete={deleteSession} />
+          )}
+          ListHeaderComponent={<PageHeading variant="titleItalic" title="Your sessions." />}
+          ListEmptyComponent={
+            <NoSessions query={query} onGoToSky={() => navigation.navigate("Sky")} />
+          }
+          maintainVisibleContentPosition={NO_ANCHOR}
+          contentContainerStyle={styles.content}
+        />
+      </KeptPlace>
     </Page>
   );
 }

@@ -10,6 +10,7 @@ import { spacing } from "../../theme.js";
 import { Button } from "../kit/Button.js";
 import { Page } from "../kit/Page.js";
 import { FeedCredit } from "../logbook/FeedCredit.js";
+import { KeptPlace } from "../logbook/KeptPlace";
 import { SpotCard } from "../logbook/SpotCard.js";
 import { cardFactsOf } from "./cardFacts.js";
 import { RecapSummary } from "./RecapSummary.js";
@@ -54,16 +55,18 @@ export function RecapPage({ recap }) {
         />
       }
     >
-      <FlashList
-        tabIndex={0}
-        data={spots}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <SpotCard spot={item} names={names} style={styles.spot} />}
-        ListHeaderComponent={<RecapSummary recap={recap} names={names} units={units} />}
-        ListFooterComponent={<FeedCredit items={logged} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
-      />
+      <KeptPlace>
+        <FlashList
+          tabIndex={0}
+          data={spots}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <SpotCard spot={item} names={names} style={styles.spot} />}
+          ListHeaderComponent={<RecapSummary recap={recap} names={names} units={units} />}
+          ListFooterComponent={<FeedCredit items={logged} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.content}
+        />
+      </KeptPlace>
       {isSharing && (
         <SharePreview
           facts={cardFactsOf(recap, { names, units, isDemo })}

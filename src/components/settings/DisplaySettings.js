@@ -17,37 +17,37 @@ const APPEARANCES = [
   { value: "dark", label: "Dark" },
 ];
 
-export function DisplaySettings() {
-  const { units, appearance } = useSettings();
+function SettingChoice({ name, label, options, detail }) {
   const changeSettings = useChangeSettings();
-  const { distance, altitude, speed } = unitsOf(units);
+  return (
+    <SettingBlock>
+      <AppText>{label}</AppText>
+      <SegmentPicker
+        label={label}
+        options={options}
+        value={useSettings()[name]}
+        onChange={(value) => changeSettings({ [name]: value })}
+      />
+      {detail ? (
+        <AppText variant="small" tone="secondaryText">
+          {detail}
+        </AppText>
+      ) : null}
+    </SettingBlock>
+  );
+}
+
+export function DisplaySettings() {
+  const { distance, altitude, speed } = unitsOf(useSettings().units);
+  const inUnits = joinFacts(
+    `Distance in ${distance.symbol}`,
+    `altitude in ${altitude.symbol}`,
+    `speed in ${speed.symbol}`,
+  );
   return (
     <SettingGroup title="Display">
-      <SettingBlock>
-        <AppText>Units</AppText>
-        <SegmentPicker
-          label="Units"
-          options={UNIT_CHOICES}
-          value={units}
-          onChange={(value) => changeSettings({ units: value })}
-        />
-        <AppText variant="small" tone="secondaryText">
-          {joinFacts(
-            `Distance in ${distance.symbol}`,
-            `altitude in ${altitude.symbol}`,
-            `speed in ${speed.symbol}`,
-          )}
-        </AppText>
-      </SettingBlock>
-      <SettingBlock>
-        <AppText>Appearance</AppText>
-        <SegmentPicker
-          label="Appearance"
-          options={APPEARANCES}
-          value={appearance}
-          onChange={(value) => changeSettings({ appearance: value })}
-        />
-      </SettingBlock>
+      <SettingChoice name="units" label="Units" options={UNIT_CHOICES} detail={inUnits} />
+      <SettingChoice name="appearance" label="Appearance" options={APPEARANCES} />
     </SettingGroup>
   );
 }
