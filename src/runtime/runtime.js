@@ -97,6 +97,7 @@ async function openRuntime() {
       discardSharedFiles();
       await eraseSettings();
       settings.set(defaultSettings);
+      live.engine.clearDiagnostics();
       // Last, when nothing polls any more that could draw the widget again.
       await runtime.sessionSupport.wipe();
     },

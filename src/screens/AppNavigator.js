@@ -12,6 +12,7 @@ import { MessageStack } from "../components/shell/MessageStack.js";
 import { TabBar } from "../components/shell/TabBar.js";
 import { APP_NAME } from "../config.js";
 import { onNudgeOpened } from "../device/notifications";
+import { useExpiryNotice } from "../hooks/useExpiryNotice.js";
 import { usePalette } from "../hooks/usePalette.js";
 import { useSettings, useWorld } from "../hooks/useRuntime.js";
 import { onboardingRoutes, sharedRoutes, stackRoutes, tabRoutes } from "./routes.js";
@@ -51,6 +52,9 @@ function ScreenStack({ isOnboarding }) {
   const navigation = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   const openAircraft = useCallback((hex) => navigation.navigate("Aircraft", { hex }), [navigation]);
+  useExpiryNotice(
+    useCallback((sessionId) => navigation.navigate("Recap", { sessionId }), [navigation]),
+  );
 
   useEffect(
     () => (isReady && !isOnboarding ? onNudgeOpened(openAircraft) : undefined),

@@ -1,5 +1,6 @@
 // The lead of Sky: the aircraft being followed, and where to look for it.
 import { View } from "react-native";
+import { LOWEST_ELEVATION_DEG } from "../../config.js";
 import {
   aircraftLabel,
   formatAltitude,
@@ -106,6 +107,21 @@ export function NearestCard({ isInSession, ...card }) {
     <PaletteContext value={isInk ? darkPalette : palette}>
       <CardBody isInk={isInk} {...card} />
     </PaletteContext>
+  );
+}
+
+/** Stands in the card's place while every aircraft in range is too low to follow. */
+export function NothingOverheadCard() {
+  return (
+    <Panel kind="hero">
+      <AppText variant="label" tone="secondaryText">
+        Nearest
+      </AppText>
+      <AppText variant="title">Nothing overhead</AppText>
+      <AppText variant="explanation" tone="secondaryText">
+        No aircraft in range stands {LOWEST_ELEVATION_DEG}° above your horizon.
+      </AppText>
+    </Panel>
   );
 }
 

@@ -1,6 +1,5 @@
 // What is coming, when, from where, and how close and high it will pass.
 import { View } from "react-native";
-import { NEXT_PASS_HORIZON_S } from "../../config.js";
 import {
   aircraftLabel,
   compassWord,
@@ -39,7 +38,7 @@ function CardHead({ tone, when }) {
 export function NextPassCard({ nextPass, isFailing, isBrief, units, onOpen }) {
   const styles = useStyles(stylesFor);
   if (!nextPass) {
-    const when = isFailing ? "not known" : `none within ${NEXT_PASS_HORIZON_S / 60} min`;
+    const when = isFailing ? "not known" : "none expected yet";
     return (
       <Panel testID="next-pass" style={styles.card}>
         <CardHead tone="secondaryText" when={when} />

@@ -9,7 +9,7 @@ import { GroupHeading } from "../kit/Headings.js";
 import { LockScreenPanel } from "../LockScreenPanel";
 import { AircraftRow } from "./AircraftRow.js";
 import { groupItems } from "./listItems.js";
-import { NearestCard } from "./NearestCard.js";
+import { NearestCard, NothingOverheadCard } from "./NearestCard.js";
 import { NextPassCard } from "./NextPassCard.js";
 import { filterAircraft } from "./skyFilters.js";
 import { SpotActions } from "./SpotActions.js";
@@ -37,9 +37,11 @@ export function SkyList({ sky, aircraft, filters, units, selectedHex, cautions, 
   const [showsAllPasses, setShowsAllPasses] = useState(false);
   const { tracked, nextPass, justPassed, time } = sky;
   const passes = justPassed.filter((pass) => filterAircraft([pass.aircraft], filters).length > 0);
+  const isAllLow = !tracked && !sky.isFailing && sky.aircraft.length > 0;
   const items = [
     cautions && { key: "cautions", kind: "cautions", element: cautions },
     tracked && { key: `nearest ${tracked.hex}`, kind: "nearest", aircraft: tracked },
+    isAllLow && { key: "all low", kind: "allLow", element: <NothingOverheadCard /> },
     sky.lastSuccessAt && { key: `next ${nextPass?.aircraft.hex}`, kind: "next", nextPass },
     sky.session && { key: "lock screen", kind: "lockScreen", element: <LockScreenPanel /> },
     notice && { key: "notice", kind: "notice", element: notice },
