@@ -22,7 +22,7 @@ const SEGMENTS = [
   { value: "tail", label: "Tails" },
   { value: "type", label: "Types" },
 ];
-const COUNT_LABELS = { tails: "Tails", types: "Types", spots: "Spots" };
+const COUNT_LABELS = { tails: "Tails", types: "Types" };
 const KINDS = {
   tail: { segment: "tail", searchLabel: "Search registrations" },
   airline: { segment: "tail", searchLabel: "Search airlines" },

@@ -42,7 +42,7 @@ export function LogbookScreen({ navigation }) {
       />
       <View style={styles.summary}>
         <AppText variant="explanation" tone="secondaryText">
-          {total ? `${countOf(total, NOUNS[log])} in all` : null}
+          {total === undefined ? null : `${countOf(total, NOUNS[log])} in all`}
         </AppText>
         <Button
           kind="plain"

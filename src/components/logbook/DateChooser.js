@@ -6,6 +6,7 @@ import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
 import { Button } from "../kit/Button.js";
 import { ChipGroup, FilterChip } from "../kit/Choices.js";
+import { GroupHeading } from "../kit/Headings.js";
 import { Caution } from "../kit/Notices.js";
 import { Sheet } from "../kit/Sheet.js";
 import { DATE_PRESETS, rangeAfterTap, wholeYear } from "./dateRanges.js";
@@ -50,6 +51,7 @@ export function DateChooser({ log, value, onChoose, onClose }) {
           disabled={!range}
           onPress={() => onChoose(range)}
         />
+        {years.length > 0 && <GroupHeading title="Or a whole year" style={styles.years} />}
         <ChipGroup>{years.map(chipOf)}</ChipGroup>
         {error && <Caution message={`The years could not be listed. ${error.message}`} />}
       </View>
@@ -57,4 +59,7 @@ export function DateChooser({ log, value, onChoose, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ parts: { gap: spacing.tight } });
+const styles = StyleSheet.create({
+  parts: { gap: spacing.tight },
+  years: { paddingTop: spacing.tight, paddingBottom: 0 },
+});
