@@ -43,12 +43,11 @@ async function askWithBackup(makeBackup) {
 
 export function useClearAllData() {
   const { clearAllData, leaveDemo } = useRuntime();
-  const { engine, isDemo } = useWorld();
+  const { isDemo } = useWorld();
   const makeBackup = useBackup();
 
   async function clear() {
     await clearAllData();
-    engine.clearDiagnostics();
     // A screen shows its last read while it reads again, and that would be the old logbook.
     queryClient.removeQueries({ queryKey: ["logbook"] });
     showToast({ title: "All data cleared" });

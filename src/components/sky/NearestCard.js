@@ -59,7 +59,7 @@ export function NearestFacts({ aircraft, ahead, units, label, isGrey }) {
         <AppText variant="figureLarge" tone={tone}>
           {formatAltitude(aircraft.altFt, units)}
           <AppText variant="small" tone="secondaryText">
-            {" high"}
+            {" alt"}
           </AppText>
         </AppText>
         <AppText variant="figureLarge" tone={tone}>
