@@ -2,12 +2,12 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { unreadableLogbook } from "../logbook/logbookError.js";
 
-const open = (name) =>
+const connect = (name) =>
   // A connection of its own, because a shared ":memory:" one would carry spots from demo to demo.
   openDatabaseAsync(name, { useNewConnection: true }).catch((error) => {
     throw unreadableLogbook(error);
   });
 
-export const openStoredDatabase = () => open("logbook.db");
+export const openStoredDatabase = () => connect("logbook.db");
 
-export const openMemoryDatabase = () => open(":memory:");
+export const openMemoryDatabase = () => connect(":memory:");

@@ -30,9 +30,9 @@ const COLUMNS = {
   "Data credit": () => FEED_CREDIT,
 };
 
-const lines = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+const tableText = (rows) => `${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
 
-export const csvHeader = () => BYTE_ORDER_MARK + lines([Object.keys(COLUMNS)]);
+export const csvHeader = () => BYTE_ORDER_MARK + tableText([Object.keys(COLUMNS)]);
 
 export const csvLines = (spots) =>
-  lines(spots.map((spot) => Object.values(COLUMNS).map((cellOf) => cellOf(spot))));
+  tableText(spots.map((spot) => Object.values(COLUMNS).map((cellOf) => cellOf(spot))));
