@@ -113,9 +113,10 @@ export function createEngine(parts) {
   async function survey() {
     isSurveying = true;
     try {
-      await observer.survey();
+      const hasNewHeight = await observer.survey();
       isReferenceOpen = true;
       sky.remeasure();
+      if (hasNewHeight) sky.judgeAfresh();
     } finally {
       isSurveying = false;
     }

@@ -76,6 +76,11 @@ export function createJustPassed() {
       return published;
     },
 
+    /** Lets go of the aircraft in view, without counting them as passed. */
+    release() {
+      inView = new Set();
+    },
+
     clear() {
       inView = new Set();
       passes = [];

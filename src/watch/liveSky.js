@@ -75,6 +75,15 @@ export function createLiveSky({ steady, observer, getSettings }) {
     onShow: () => [...inRadius, ...justPassed.tracks(), ...(nextTrack ? [nextTrack] : [])],
     trackOf,
 
+    /** Forgets what was concluded from a height of the observer that has proved wrong. */
+    judgeAfresh() {
+      trackedHex = lastKnownHex = null;
+      justPassed.release();
+      inbound.clear();
+      for (const track of tracks.all()) track.agreeingFixes = 0;
+      inbound.judge(tracks.all(), describerAt(steady.now()), observer.site(), getSettings());
+    },
+
     /** Gives the count of new fixes. */
     absorb(answer) {
       const { moved, nearbyFixes } = tracks.absorb(answer, observer.site());
@@ -100,7 +109,11 @@ export function createLiveSky({ steady, observer, getSettings }) {
         aircraft,
         tracked: follow(aircraft, now, describe, isSilent),
         nextPass: next?.pass ?? null,
-        justPassed: justPassed.update(inRadius, { now, clockShiftMs: steady.shiftMs(), isSilent }),
+        justPassed: justPassed.update(observer.isProvisional() ? [] : inRadius, {
+          now,
+          clockShiftMs: steady.shiftMs(),
+          isSilent,
+        }),
       };
     },
 

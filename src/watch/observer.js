@@ -7,6 +7,7 @@ import { roundPosition } from "../sky/rounding.js";
 // A phone on the edge of a cell would otherwise name both cells in turn, and give the edge away.
 const JITTER_KM = 0.05;
 const NEW_PLACE_KM = 3;
+const NEW_HEIGHT_M = 10;
 const GROUND_PATIENCE_MS = 30 * SECOND_MS;
 const RETRY_AFTER_MS = MINUTE_MS;
 const UNKNOWN_TERRAIN = { geoidM: 0, groundM: null, guessedM: Infinity };
@@ -67,15 +68,20 @@ export function createObserver({ steady, reference }) {
 
     needsSurvey: () => home !== null && home !== surveyedHome && steady.now() >= retryAt,
 
-    /** Asks the reference for the ground and the geoid. After a failure the guess stands. */
+    /**
+     * Asks the reference for the ground and the geoid. Says whether that moved the site up or
+     * down. After a failure the guess stands.
+     */
     async survey() {
       const asked = home;
       try {
         const found = await reference.surroundings(asked);
-        if (asked !== home) return;
+        if (asked !== home) return false;
+        const formerM = site.heightM;
         surveyedHome = asked;
         terrain = { ...terrain, geoidM: found?.geoidM ?? 0, groundM: found?.groundM ?? null };
         placeSite();
+        return Math.abs(site.heightM - formerM) > NEW_HEIGHT_M;
       } catch (error) {
         retryAt = steady.now() + RETRY_AFTER_MS;
         throw error;

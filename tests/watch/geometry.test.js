@@ -4,7 +4,7 @@ import { openNodeReference } from "../../scripts/support/openReference.js";
 import { FOOT_M } from "../../src/config.js";
 import { createEngineRig } from "../support/engineRig.js";
 import { recordAt } from "../support/feedRecords.js";
-import { gate, hexesOf, hindered } from "./support.js";
+import { flight, gate, hexesOf, hindered, skyOf } from "./support.js";
 
 const HEATHROW = { lat: 51.4775, lon: -0.487, altitudeM: null };
 const DENVER = { lat: 39.8617, lon: -104.6731, altitudeM: null };
@@ -129,6 +129,29 @@ describe("with no height from the phone", () => {
     expect(rig.snapshot().aircraft[1].elevationDeg).toBeCloseTo(3, 0);
     expect((await rig.logbook.detections.page()).items).toMatchObject([{ hex: "400001" }]);
     expect(rig.nudges).toEqual([{ hex: "400001", reason: "low" }]);
+  });
+
+  test("nothing concluded from the guess outlives it", async () => {
+    const latch = gate();
+    const reference = hindered(await openNodeReference(), () => latch.passed);
+    const level = { observer: DENVER, alt_baro: 6300, gs: 250 };
+    const passing = flight({ ...level, bearingDeg: 270, groundKm: 0.1, track: 90 });
+    const distant = flight({ ...level, hex: "400001", groundKm: 8, track: 135 });
+    const inbound = flight({ ...level, hex: "400002", bearingDeg: 0, groundKm: 26, track: 172 });
+    const rig = await createEngineRig({
+      observer: DENVER,
+      sky: skyOf(passing, distant, inbound),
+      reference,
+    });
+    for (let second = 0; second < 25; second++, rig.clock.advance(1000)) await rig.engine.step();
+    expect(rig.snapshot()).toMatchObject({
+      tracked: { hex: "4ca7b5" },
+      nextPass: { aircraft: { hex: "400002" } },
+    });
+
+    latch.open();
+    await rig.engine.settled();
+    expect(await rig.run(5)).toMatchObject({ tracked: null, nextPass: null, justPassed: [] });
   });
 
   test("a reference that fails leaves a working sky, and is tried again", async () => {

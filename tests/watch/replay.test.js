@@ -4,8 +4,8 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { gzipSync } from "node:zlib";
+import { openNodeReference } from "../../scripts/support/openReference.js";
 import projectRoot from "../../scripts/support/projectRoot.cjs";
-import { hasStandingData } from "../reference/support.js";
 import { START_TIME } from "../support/engineRig.js";
 import { OBSERVER, recordAt } from "../support/feedRecords.js";
 
@@ -42,7 +42,8 @@ function replay(content, ...flags) {
 const pollSeconds = (frames) =>
   frames.flatMap(({ requests }, second) => requests.map(() => second));
 
-test("prints one line a second, with that second's requests and nudges", () => {
+test("prints one line a second, with that second's requests and nudges", async () => {
+  const { hasRoutes } = await (await openNodeReference()).about();
   const { status, frames } = replay(recording, AT, "--follow=BAW");
   expect(status).toBe(0);
   expect(frames[0]).toEqual({
@@ -58,7 +59,7 @@ test("prints one line a second, with that second's requests and nudges", () => {
         elevationDeg: expect.closeTo(30),
         distanceKm: expect.closeTo(3.464),
         watchable: true,
-        route: hasStandingData ? "LHR→JFK" : null,
+        route: hasRoutes ? "LHR→JFK" : null,
       },
     ],
     nudges: [{ hex: "4ca7b5", reason: "airline" }],
