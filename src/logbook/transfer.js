@@ -2,7 +2,7 @@
 import { BACKUP_LIMIT_BYTES, BACKUP_TABLES, backupColumns, backupText } from "./backupFormat.js";
 import { inBatches, stepProgress } from "./batches.js";
 import { csvHeader, csvLines } from "./csvExport.js";
-import { findFreshSpots } from "./heldSpots.js";
+import { dropImportedCopies, findFreshSpots } from "./heldSpots.js";
 import { readTypeCodes } from "./lifeEntries.js";
 import { LogbookError } from "./logbookError.js";
 import { detectionRow, insertRows, spotRow } from "./rows.js";
@@ -76,6 +76,7 @@ async function mergeBackup(database, backup, onProgress) {
     const count = async () =>
       (await database.getFirstAsync(`SELECT count(*) AS n FROM ${table}`)).n;
     const before = await count();
+    if (table === "spots") await dropImportedCopies(database, backup.spots);
     await inBatches(backup[table], async (batch) => {
       const rows = batch.map((record) => toRow(record, backup.createdAt));
       await insertRows(database, table, rows, ending);

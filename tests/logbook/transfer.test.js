@@ -114,6 +114,21 @@ describe("a backup", () => {
     expect(await dumpTables(database)).toEqual({ ...before, nudges: [] });
   });
 
+  test("replaces the copies that its own CSV made, and keeps one that was changed", async () => {
+    const { logbook: oldPhone } = await openTestLogbook();
+    await importCsv(oldPhone, "Reg,Date\nN1A,2024-03-14\nN1A,2024-03-14\nN2A,");
+    await oldPhone.spots.mark(sighting({ distanceKm: 3.2 }), { spottedAt: NOON + 123 });
+    await importCsv(logbook, await exported(oldPhone));
+    const undated = (await logbook.spots.page({})).items.at(-1);
+    await logbook.spots.edit(undated.id, { note: "Added on the new phone" });
+
+    expect(await restore(await oldPhone.transfer.makeBackup())).toMatchObject({ spots: 1 });
+    const { items } = await logbook.spots.page({});
+    expect(items).toHaveLength(5);
+    expect(items[0]).toMatchObject({ source: "app", distanceKm: 3.2 });
+    expect(items.map(({ note }) => note)).toContain("Added on the new phone");
+  });
+
   test("merges into a logbook in use, and loses nothing of either", async () => {
     const { session, spot } = await fillLogbook(logbook);
     clock.time += HOUR_MS;
