@@ -118,6 +118,15 @@ test("a label that has made way does not hop back", () => {
   expect(trafficOf(alone, { previous }).labels[0].side).toEqual(previous.labels[0].side);
 });
 
+test("an airport's code steps aside for an aircraft", () => {
+  const airport = { code: "HUB", size: "large", ...pointAt(HOME, 0, 15), runways: [] };
+  const chart = chartOf({ airports: [airport] });
+  const codeBox = (aircraft) =>
+    trafficOf(aircraft, { chart }).chartLabels.find(({ lines }) => lines[0].text === "HUB").box;
+  expect(codeBox([]).top).toBeGreaterThan(110);
+  expect(overlaps(codeBox([aircraftAt("a", 0, 11)]), codeBox([]))).toBe(false);
+});
+
 test("the tracked aircraft and the next pass are on the map whatever the filters", () => {
   const [listed, tracked, coming] = [10, 15, 27].map((km) => aircraftAt(`k${km}`, km * 9, km));
   const sky = { tracked, nextPass: { aircraft: coming } };

@@ -85,10 +85,10 @@ export const Traffic = memo(function Traffic({ view, traffic }) {
   return (
     <Acetate view={view} testID="map-traffic">
       <Paths layers={paths} />
-      <Labels labels={[...chartLabels, ...labels.filter(({ mustShow }) => !mustShow)]} />
+      <Labels labels={[...chartLabels, ...labels.filter(({ wish }) => !wish.mustShow)]} />
       <Paths layers={[...aircraftOf(false), ...discs]} />
       <ClusterCounts clusters={clusters} />
-      <Labels labels={labels.filter(({ mustShow }) => mustShow)} />
+      <Labels labels={labels.filter(({ wish }) => wish.mustShow)} />
       {selected && <Paths layers={selectionLayers(selected, palette)} />}
       <Paths layers={aircraftOf(true)} />
     </Acetate>

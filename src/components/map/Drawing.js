@@ -73,7 +73,7 @@ export function Labels({ labels }) {
   return (
     <>
       <Paths layers={[{ d: clearings, fill: usePalette().card }]} />
-      {labels.map(({ key, box, isFramed }) => isFramed && <Frame key={key} box={box} />)}
+      {labels.map(({ key, box, wish }) => wish.isFramed && <Frame key={key} box={box} />)}
       {labels.flatMap(({ key, lines }) =>
         lines.map((line, index) => <Words key={`${key} ${index}`} {...line} />),
       )}

@@ -140,7 +140,7 @@ function letterAirport(lettering, { code, size, at, runways }, index) {
   const lines = [{ text: code, variant: "narrowLabel", tone: "positive" }];
   if (code) {
     const key = `airport ${index}`;
-    lettering.place({ key, at, clearPt: reachPt + 2, sides: BELOW_OR_ABOVE, lines });
+    lettering.place({ key, at, clearPt: reachPt + 2, sides: BELOW_OR_ABOVE, lines, canMove: true });
   }
   for (const runway of runways) {
     if (!runway.name || gapBetween(...runway.ends) < NAMED_RUNWAY_FROM_PT) continue;

@@ -90,7 +90,7 @@ export function createLettering({ view, obstacles, textScale }) {
    * `at`, and says whether it did. With no side free, only a label that `mustShow` is set.
    */
   function place(wish) {
-    const { key, sides, paddingPt = 0, mustShow = false, isFramed = false } = wish;
+    const { key, sides, paddingPt = 0, mustShow = false } = wish;
     const lines = wish.lines.map((line) => ({
       ...line,
       fontSize: MAP_TEXT_STYLES[line.variant].fontSize * textScale,
@@ -108,14 +108,7 @@ export function createLettering({ view, obstacles, textScale }) {
     if (!choice) return false;
     const { box, side } = choice;
     taken.push(box);
-    labels.push({
-      key,
-      box,
-      side,
-      isFramed,
-      mustShow,
-      lines: setLines(lines, box, side, paddingPt),
-    });
+    labels.push({ key, wish, box, side, lines: setLines(lines, box, side, paddingPt) });
     return true;
   }
 
