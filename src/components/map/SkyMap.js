@@ -1,5 +1,5 @@
 // The Map: the sky from above, the next pass over it, and one aircraft's card beneath.
-import { startTransition, useDeferredValue, useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useStyles } from "../../hooks/usePalette.js";
 import { useWorld } from "../../hooks/useRuntime.js";
@@ -38,7 +38,7 @@ export function SkyMap(props) {
     // A screen that is covered in a browser has no size, and the map should keep its own.
     if (layout.width === 0 || layout.height === 0) return;
     if (layout.width === size?.width && layout.height === size?.height) return;
-    startTransition(() => setSize({ width: layout.width, height: layout.height }));
+    setSize({ width: layout.width, height: layout.height });
   }
 
   return (
