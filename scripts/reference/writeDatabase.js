@@ -9,7 +9,7 @@ import projectRoot from "../support/projectRoot.cjs";
 import { addressBlockRows, airlineRows, typeTables } from "./aircraftRows.js";
 import { airportTables } from "./airportRows.js";
 
-export const SIZE_LIMIT_BYTES = 20_000_000;
+const SIZE_LIMIT_BYTES = 20_000_000;
 
 /** EGM96 at each whole degree, in whole metres, from longitude −180 eastward. */
 const geoidRows = () =>

@@ -22,7 +22,7 @@ const FIGURES = [
 
 const timeOf = (snapshot) => snapshot.time;
 
-function Card({ state, style }) {
+function PreviewCard({ state, style }) {
   const styles = useStyles(stylesFor);
   const { clock, sessionSupport } = useRuntime();
   const { engine } = useWorld();
@@ -95,7 +95,7 @@ export function LockScreenPanel({ style }) {
   if (!state) return null;
   return (
     <PaletteContext value={darkPalette}>
-      <Card state={state} style={style} />
+      <PreviewCard state={state} style={style} />
     </PaletteContext>
   );
 }

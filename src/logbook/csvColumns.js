@@ -46,7 +46,7 @@ function fieldOf(heading) {
 }
 
 /** Each field's column number, for the fields that `headings` name. */
-export function columnsOf(headings) {
+function columnsOf(headings) {
   const named = headings
     .map((heading, column) => ({ ...fieldOf(heading), column }))
     .filter(({ field }) => field)

@@ -11,7 +11,7 @@ const FIRST_MIDNIGHT = Date.UTC(EARLIEST_YEAR, 0, 1);
 // Wider than one day as it falls in all time zones together.
 const SORT_KEYS_PER_DAY = 1e9;
 
-export const UNDATED = { spottedAt: null, utcOffsetMin: null, day: null };
+const UNDATED = { spottedAt: null, utcOffsetMin: null, day: null };
 
 const wallClock = (instant, utcOffsetMin) =>
   new Date(instant + utcOffsetMin * MINUTE_MS).toISOString();

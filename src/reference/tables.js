@@ -46,7 +46,7 @@ export async function readTypeCodes(database, names) {
 }
 
 /** Routes are filed without the number's leading zeros: EZY0001 is EZY1, and EZY00AB is EZY0AB. */
-export const routeKey = (callsign) => callsign.replace(/^([A-Z]{3})0+(?=\d)/, "$1");
+const routeKey = (callsign) => callsign.replace(/^([A-Z]{3})0+(?=\d)/, "$1");
 
 export async function readRoutes(database, callsigns) {
   const sql = "SELECT * FROM routes WHERE callsign IN (?)";

@@ -29,7 +29,7 @@ export function createSessionKeeper({ clock, onTick, report }) {
   let timer = null;
   let work = Promise.resolve();
 
-  function warn(backgroundWarning) {
+  function showWarning(backgroundWarning) {
     if (backgroundWarning !== status.getSnapshot().backgroundWarning) {
       status.set({ backgroundWarning });
     }
@@ -46,7 +46,7 @@ export function createSessionKeeper({ clock, onTick, report }) {
         remainingMs: session.endsAt - clock.now() + TICKS_AFTER_END_MS,
         onTick,
       }).catch(report));
-    warn(session && !isRunning ? warningFor(mode) : null);
+    showWarning(session && !isRunning ? warningFor(mode) : null);
     if (!isRunning) await stopBackgroundUpdates();
   }
 

@@ -1,6 +1,6 @@
 // Followed airlines: those followed now, and a search by name or code for more.
 import { useState } from "react";
-import { Field } from "../components/kit/Field.js";
+import { TextField } from "../components/kit/TextField.js";
 import { PageHeading } from "../components/kit/Headings.js";
 import { LoadingBlocks, ReadFailure } from "../components/kit/Notices.js";
 import { Page } from "../components/kit/Page.js";
@@ -17,7 +17,7 @@ export function AirlinesScreen() {
         title="Followed airlines"
         explanation="Their flights earn a nudge in a session."
       />
-      <Field
+      <TextField
         label="Airline name or code"
         placeholder="British Airways, BA or BAW"
         value={typed}

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { PageHeading } from "../components/kit/Headings.js";
 import { LoadingBlocks, Notice, ReadFailure } from "../components/kit/Notices.js";
 import { Page } from "../components/kit/Page.js";
-import { KeptPlace } from "../components/logbook/KeptPlace";
+import { KeptPlace } from "../components/kit/KeptPlace";
 import { SessionRow } from "../components/sessions/SessionRow.js";
 import { useDeleteSession, useSessionList } from "../hooks/useSessions.js";
 import { spacing } from "../theme.js";

@@ -1,11 +1,11 @@
 // Setting the location by hand and moving back to the phone's, in a browser.
+import { button } from "./support/controls.js";
 import { OBSERVER, expect, recordAt, test } from "./support/harness.js";
 
 const HEATHROW = { lat: 51.47075, lon: -0.45991 };
 // What is left of a small phone's screen above its keyboard.
 const ABOVE_KEYBOARD = { width: 360, height: 400 };
 
-const button = (page, name) => page.getByRole("button", { name, exact: true });
 const cityField = (page) => page.getByLabel("City or airport");
 const coordinatesField = (page) => page.getByLabel("Latitude and longitude");
 const storedSettings = (page) => page.evaluate(() => JSON.parse(localStorage.getItem("settings")));

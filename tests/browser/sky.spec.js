@@ -1,4 +1,7 @@
 import { pointAt } from "../../src/sky/geometry.js";
+import { circlingTraffic } from "../support/circlingTraffic.js";
+import { button } from "./support/controls.js";
+import { flying } from "./support/flying.js";
 import { expect, OBSERVER, recordAt, test } from "./support/harness.js";
 
 const NEAR = recordAt({ bearingDeg: 45, groundKm: 3, elevationDeg: 32 });
@@ -16,7 +19,6 @@ const HEAVY = recordAt({
 const LOW = recordAt({ hex: "400001", flight: "EZY1", r: "G-EZAA", groundKm: 20, heightM: 500 });
 const PARKED = recordAt({ hex: "400002", flight: "EZY2", r: "G-EZAB", alt_baro: "ground" });
 
-const button = (page, name) => page.getByRole("button", { name, exact: typeof name === "string" });
 const showView = (page, name) => page.getByRole("radio", { name }).click();
 
 /** The hexes of the rows whose test id has this prefix, from the top of the screen down. */
@@ -28,17 +30,6 @@ const rowOrder = (page, prefix) =>
         .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
         .map((row) => row.dataset.testid.split("-")[1]),
     );
-
-/** A feed that flies `record` straight on, by the page's clock. */
-function flying(page, record) {
-  let startedAt;
-  return async () => {
-    const now = await page.evaluate(() => Date.now());
-    startedAt ??= now;
-    const flownKm = (record.gs * 1.852 * (now - startedAt)) / 3_600_000;
-    return [{ ...record, ...pointAt(record, record.track, flownKm) }];
-  };
-}
 
 test.use({ viewport: { width: 390, height: 1500 } });
 
@@ -124,6 +115,23 @@ test("one tap marks a row, undo takes it back, and a repeat asks first", async (
   await button(page, "Spot again").click();
   await button(page, /^BAW283, /).click();
   await expect(page.getByText("Tail seen before · 2×")).toBeVisible();
+});
+
+test("the List keeps its place while Detail is open", async ({ app, page, standIn }) => {
+  standIn.answer(circlingTraffic(120, 0).map((record) => ({ ...record, gs: 0 })));
+  await app.open();
+  await expect(page.getByTestId("nearest")).toContainText("New type");
+  await page.getByTestId("nearest").hover();
+  await page.mouse.wheel(0, 3000);
+  await expect(page.getByTestId("nearest")).not.toBeInViewport();
+  const drawn = await rowOrder(page, "row");
+  const row = page.getByTestId(`row-${drawn[Math.floor(drawn.length / 2)]}`);
+
+  await row.getByRole("button").first().click();
+  await app.advance(3);
+  await button(page, "Back").click();
+  await expect(row).toBeInViewport();
+  expect((await rowOrder(page, "row")).length).toBeLessThan(40);
 });
 
 test("rows keep their order under a finger", async ({ app, page, standIn }) => {

@@ -13,7 +13,7 @@ import { defaultSettings } from "../../src/settings.js";
 import { createStore } from "../../src/store.js";
 import { createEngineRig } from "../support/engineRig.js";
 
-export const MAP_SIZE = { width: 360, height: 400 };
+const MAP_SIZE = { width: 360, height: 400 };
 
 const Stack = createNativeStackNavigator();
 const Nothing = () => null;

@@ -9,7 +9,7 @@ import { useWorld } from "../../hooks/useRuntime.js";
 import { SHORTEST_PLACE_CHARACTERS } from "../../reference/search.js";
 import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
-import { Field } from "../kit/Field.js";
+import { TextField } from "../kit/TextField.js";
 import { Caution, LoadingBlocks, Notice } from "../kit/Notices.js";
 import { Tappable } from "../kit/Tappable.js";
 
@@ -83,7 +83,7 @@ export function CitySearch({ control, onChoose, onUseCoordinates }) {
 
   return (
     <>
-      <Field
+      <TextField
         label="City or airport"
         placeholder="London, Heathrow or LHR"
         hint={field.value ? null : "Directions are measured from the airport you choose."}

@@ -6,7 +6,7 @@ import { useSettings } from "../../hooks/useRuntime.js";
 import { describePoint, readCoordinates } from "../../reference/coordinates.js";
 import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
-import { Field } from "../kit/Field.js";
+import { TextField } from "../kit/TextField.js";
 import { Panel } from "../kit/Panel.js";
 
 const RULES = { validate: (text) => readCoordinates(text).problem ?? true };
@@ -40,7 +40,7 @@ export function CoordinateEntry({ control, place, nearest }) {
   const { field, fieldState } = useController({ control, name: "coordinates", rules: RULES });
   return (
     <>
-      <Field
+      <TextField
         label="Latitude and longitude"
         placeholder="51.47, -0.45"
         hint={place ? null : "Decimals, or 51°28′N 0°27′W. South and west are negative."}

@@ -5,7 +5,7 @@ import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme.js";
 import { LoadingBlocks, ReadFailure } from "../kit/Notices.js";
-import { KeptPlace } from "./KeptPlace";
+import { KeptPlace } from "../kit/KeptPlace";
 
 const SCREENS_READ_AHEAD = 2;
 // A new filter or order replaces the rows, so the list must not scroll to follow one of them.

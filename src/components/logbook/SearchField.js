@@ -2,7 +2,7 @@
 import { Keyboard, StyleSheet, View } from "react-native";
 import { spacing } from "../../theme.js";
 import { Button } from "../kit/Button.js";
-import { Field } from "../kit/Field.js";
+import { TextField } from "../kit/TextField.js";
 
 const LONGEST_SEARCH_CHARACTERS = 60;
 
@@ -13,7 +13,7 @@ export function SearchField({ label, onCancel, ...input }) {
   }
   return (
     <View style={styles.line}>
-      <Field
+      <TextField
         label={label}
         isLabelHidden
         placeholder={label}

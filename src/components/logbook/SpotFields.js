@@ -5,7 +5,7 @@ import { countOf } from "../../format.js";
 import { useLifeEntry } from "../../hooks/useLife.js";
 import { useTypeSuggestions } from "../../hooks/useTypeSuggestions.js";
 import { checkField, noteLength } from "../../logbook/spotRules.js";
-import { Field } from "../kit/Field.js";
+import { TextField } from "../kit/TextField.js";
 
 const CODE_INPUT = { autoCapitalize: "characters", autoComplete: "off", autoCorrect: false };
 // A type puts right a missing registration, and a blank time a missing date.
@@ -25,7 +25,7 @@ export function FormField({ form, name, next, liveError, ...input }) {
     onSubmitEditing: () => form.setFocus(next),
   };
   return (
-    <Field
+    <TextField
       ref={ref}
       value={value}
       onChangeText={onChange}

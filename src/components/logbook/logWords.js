@@ -5,7 +5,7 @@ import { noonOf } from "../../logbook/moments.js";
 import { DATE_PRESETS, shiftDay } from "./dateRanges.js";
 
 export const NO_SPOTS = "No spots yet — mark one from Sky";
-export const UNDATED_LABEL = "No date";
+const UNDATED_LABEL = "No date";
 
 export const SOURCE_LABELS = {
   app: "In the app",

@@ -10,12 +10,11 @@ import {
   typeLabel,
 } from "../../format.js";
 import { useIsLargeText, useStyles } from "../../hooks/usePalette.js";
-import { useSpotting } from "../../hooks/useSpotting.js";
 import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
-import { RoundButton } from "../kit/Button.js";
 import { Tappable } from "../kit/Tappable.js";
 import { estimated, spokenSentence, tagsOf } from "../sky/aircraftWords.js";
+import { QuickSpotButton } from "../sky/SpotActions.js";
 
 // With or without an aircraft the card is as tall, so that the map above it holds still.
 const CARD_HEIGHT_PT = 84;
@@ -35,7 +34,6 @@ export function MapCard({ aircraft, title, units, isGrey, isSpotted, onOpen }) {
   const styles = useStyles(stylesFor);
   const isLargeText = useIsLargeText();
   const lineLimit = isLargeText ? undefined : 1;
-  const { markSpotted } = useSpotting();
   const name = aircraftLabel(aircraft);
   const [news] = tagsOf(aircraft);
   const toned = (tone) => (isGrey ? "secondaryText" : tone);
@@ -62,7 +60,7 @@ export function MapCard({ aircraft, title, units, isGrey, isSpotted, onOpen }) {
               <AppText variant="small" tone="secondaryText">{`  ${typeLabel(aircraft)}`}</AppText>
             </AppText>
             <AppText variant="note" tone={toned("text")}>
-              {lookSentence(aircraft)}
+              {isGrey ? "Where it last was." : lookSentence(aircraft)}
             </AppText>
           </View>
           <View style={isLargeText ? styles.figuresBelow : styles.figures}>
@@ -75,12 +73,7 @@ export function MapCard({ aircraft, title, units, isGrey, isSpotted, onOpen }) {
           </View>
         </View>
       </Tappable>
-      <RoundButton
-        icon={isSpotted ? "checkmark" : "eye-outline"}
-        tone={isSpotted ? "positive" : "text"}
-        label={isSpotted ? `${name} is spotted. Spot it again` : `Mark ${name} spotted`}
-        onPress={() => markSpotted(aircraft)}
-      />
+      <QuickSpotButton aircraft={aircraft} isSpotted={isSpotted} />
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { spacing } from "../../theme.js";
 import { Button } from "../kit/Button.js";
 import { Page } from "../kit/Page.js";
 import { FeedCredit } from "../logbook/FeedCredit.js";
-import { KeptPlace } from "../logbook/KeptPlace";
+import { KeptPlace } from "../kit/KeptPlace";
 import { SpotCard } from "../logbook/SpotCard.js";
 import { cardFactsOf } from "./cardFacts.js";
 import { RecapSummary } from "./RecapSummary.js";

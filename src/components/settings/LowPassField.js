@@ -2,7 +2,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent, useState } from "react";
 import { formatAltitude, formatCount } from "../../format.js";
-import { Field } from "../kit/Field.js";
+import { TextField } from "../kit/TextField.js";
 import { SettingBlock } from "./SettingRows.js";
 import { readLowPass } from "./settingValues.js";
 
@@ -34,7 +34,7 @@ export function LowPassField({ lowPassFt, units, onChange }) {
   const height = units === "metric" ? `About ${formatAltitude(lowPassFt, units)}` : "Measured";
   return (
     <SettingBlock>
-      <Field
+      <TextField
         label="Low pass below, in feet"
         value={draft ?? formatCount(lowPassFt)}
         hint={`${height} above the ground where you stand.`}

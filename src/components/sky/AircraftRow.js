@@ -12,13 +12,12 @@ import {
   typeLabel,
 } from "../../format.js";
 import { useIsLargeText, useStyles, useTextScale } from "../../hooks/usePalette.js";
-import { useSpotting } from "../../hooks/useSpotting.js";
 import { spacing, TOUCH_TARGET_PT } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
-import { RoundButton } from "../kit/Button.js";
 import { Tag } from "../kit/Tag.js";
 import { Tappable } from "../kit/Tappable.js";
 import { approachWord, climbTrend, estimated, spokenSentence, tagsOf } from "./aircraftWords.js";
+import { QuickSpotButton } from "./SpotActions.js";
 
 const RAIL_PT = 40;
 
@@ -28,7 +27,6 @@ export const AircraftRow = memo(function AircraftRow(props) {
   const styles = useStyles(stylesFor);
   const isLargeText = useIsLargeText();
   const railWidth = RAIL_PT * Math.min(useTextScale(), 1.5);
-  const { markSpotted } = useSpotting();
   const name = aircraftLabel(aircraft);
   const tone = isGrey ? "secondaryText" : "text";
   const figureTone = aircraft.isEstimate ? "secondaryText" : tone;
@@ -87,14 +85,7 @@ export const AircraftRow = memo(function AircraftRow(props) {
           </View>
         </View>
       </Tappable>
-      <RoundButton
-        isBare
-        icon={isSpotted ? "checkmark-circle" : "eye-outline"}
-        tone={isSpotted ? "positive" : "secondaryText"}
-        label={isSpotted ? `${name} is spotted. Spot it again` : `Mark ${name} spotted`}
-        onPress={() => markSpotted(aircraft)}
-        style={styles.spot}
-      />
+      <QuickSpotButton isBare aircraft={aircraft} isSpotted={isSpotted} style={styles.spot} />
       <View style={styles.rule} />
     </View>
   );

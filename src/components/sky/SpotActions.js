@@ -1,10 +1,11 @@
-// Mark Spotted and Point, side by side.
+// The buttons that log an aircraft, and Point beside them.
 import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { aircraftLabel } from "../../format.js";
 import { useSpotting } from "../../hooks/useSpotting.js";
 import { spacing } from "../../theme.js";
-import { Button } from "../kit/Button.js";
+import { Button, RoundButton } from "../kit/Button.js";
 import { wasJustSpotted } from "./aircraftWords.js";
 
 const PointButton = memo(function PointButton({ hex, disabled }) {
@@ -30,6 +31,21 @@ export function SpotButton({ aircraft, time, kind = "outlined", style }) {
       kind={isSpotted ? "done" : kind}
       onPress={() => markSpotted(aircraft)}
       style={style}
+    />
+  );
+}
+
+/** The one-tap form, for a row. */
+export function QuickSpotButton({ aircraft, isSpotted, ...look }) {
+  const { markSpotted } = useSpotting();
+  const name = aircraftLabel(aircraft);
+  return (
+    <RoundButton
+      icon={isSpotted ? "checkmark-circle" : "eye-outline"}
+      tone={isSpotted ? "positive" : "secondaryText"}
+      label={isSpotted ? `${name} is spotted. Spot it again` : `Mark ${name} spotted`}
+      onPress={() => markSpotted(aircraft)}
+      {...look}
     />
   );
 }

@@ -3,6 +3,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme.js";
+import { KeptPlace } from "../kit/KeptPlace";
 
 // Long enough for a finger that lifts from a scroll to come down on a row.
 const SETTLE_MS = 1200;
@@ -63,17 +64,19 @@ export function SteadyList({ items, order = "", renderItem, ...list }) {
   useEffect(() => grip.cancel, [grip]);
   return (
     <View style={styles.fill} {...grip.handlers}>
-      <FlashList
-        data={useSteadyItems(items, isHeld, order)}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        drawDistance={DRAW_DISTANCE_PT}
-        maintainVisibleContentPosition={STAY_PUT}
-        onScroll={grip.onScroll}
-        contentContainerStyle={styles.content}
-        {...list}
-      />
+      <KeptPlace>
+        <FlashList
+          data={useSteadyItems(items, isHeld, order)}
+          renderItem={renderItem}
+          keyExtractor={keyOf}
+          getItemType={kindOf}
+          drawDistance={DRAW_DISTANCE_PT}
+          maintainVisibleContentPosition={STAY_PUT}
+          onScroll={grip.onScroll}
+          contentContainerStyle={styles.content}
+          {...list}
+        />
+      </KeptPlace>
     </View>
   );
 }

@@ -6,7 +6,7 @@ import { corners, spacing, TOUCH_TARGET_PT } from "../../theme.js";
 import { AppText, scaledTextStyle } from "./AppText.js";
 
 /** `counter` stands opposite the label. A search box may hide its label. */
-export function Field(props) {
+export function TextField(props) {
   const { label, isLabelHidden, hint, error, counter, style, onFocus, onBlur, ...input } = props;
   const styles = useStyles(stylesFor);
   const palette = usePalette();
