@@ -3,8 +3,10 @@ import { useIsFocused } from "@react-navigation/native";
 import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { PixelRatio, Platform, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+import { foreground } from "../../device/foreground.js";
 import { googleMaps } from "../../device/googleMaps";
 import { usePalette } from "../../hooks/usePalette.js";
+import { useStore } from "../../hooks/useStore.js";
 import { CLOSEST_KM_PER_PT, toPlace, toScreen } from "../../sky/mapCamera.js";
 import { Acetate, ClusterCounts, Labels } from "./Drawing.js";
 import {
@@ -201,5 +203,6 @@ function OpenGoogleMap({ chart, traffic, lens, onTap, onPressMarker }) {
 /** Google may see the area only while the Map is in front. */
 export function GoogleMap({ isShown, ...scene }) {
   const isFocused = useIsFocused();
-  return isShown && isFocused ? <OpenGoogleMap {...scene} /> : null;
+  const isInFront = useStore(foreground);
+  return isShown && isFocused && isInFront ? <OpenGoogleMap {...scene} /> : null;
 }
