@@ -1,6 +1,6 @@
 // Taking the log out through the share sheet: as a full backup, or as a table of spots.
 import { shareFile } from "../device/files";
-import { momentAt } from "../logbook/moments.js";
+import { localMoment } from "../logbook/moments.js";
 import { useRuntime, useWorld } from "./useRuntime.js";
 
 const BACKUP_FILE = { extension: "json", mimeType: "application/json", appleType: "public.json" };
@@ -14,7 +14,7 @@ function useSharedLog(stem, { extension, ...types }, write) {
   const { clock } = useRuntime();
   const { logbook } = useWorld();
   return async (onProgress) => {
-    const name = `${stem}-${momentAt(clock.now()).day}.${extension}`;
+    const name = `${stem}-${localMoment(clock).day}.${extension}`;
     await shareFile({ name, contents: await write(logbook.transfer, onProgress), ...types });
   };
 }

@@ -1,5 +1,5 @@
 // What the Logbook reads. A `log` is "spots" or "detections".
-import { momentAt } from "../logbook/moments.js";
+import { localMoment } from "../logbook/moments.js";
 import { useLogbookQuery } from "./useLogbookQuery.js";
 import { usePagedRead } from "./usePagedRead.js";
 import { useRuntime } from "./useRuntime.js";
@@ -24,4 +24,4 @@ export const useSpot = (id) =>
   useLogbookQuery(["spot", id], TOPICS.spots, ({ logbook }) => logbook.spots.get(id));
 
 /** Today on this phone's calendar, as "2026-03-14". */
-export const useToday = () => momentAt(useRuntime().clock.now()).day;
+export const useToday = () => localMoment(useRuntime().clock).day;

@@ -1,6 +1,6 @@
 // Detections: what a session saw by itself. They never count towards the life list.
 import { LogbookError } from "./logbookError.js";
-import { momentAt } from "./moments.js";
+import { localMoment, momentAt } from "./moments.js";
 import { readFilterChoices, readLogPage } from "./paging.js";
 import { DETECTION_COLUMNS, detectionRow, insertRows, toDetection } from "./rows.js";
 import { isSessionActive } from "./sessions.js";
@@ -20,11 +20,12 @@ const MERGE_SIGHTING = `ON CONFLICT (sessionId, hex) DO UPDATE SET
   minDistanceKm = min(minDistanceKm, excluded.minDistanceKm),
   minAltFt = coalesce(min(minAltFt, excluded.minAltFt), minAltFt, excluded.minAltFt)`;
 
-const rowOfSighting = (sessionId, { seenAt, distanceKm, altFt, ...aircraft }) =>
+const rowOfSighting = (clock, sessionId, { seenAt, distanceKm, altFt, ...aircraft }) =>
   detectionRow({
     ...aircraft,
     sessionId,
     firstSeen: seenAt,
+    utcOffsetMin: localMoment(clock, seenAt).utcOffsetMin,
     lastSeen: seenAt,
     closestAt: seenAt,
     minDistanceKm: distanceKm,
@@ -36,14 +37,14 @@ const rowOfSighting = (sessionId, { seenAt, distanceKm, altFt, ...aircraft }) =>
  * time, firstSeen, lastSeen, closestAt, utcOffsetMin, minDistanceKm, minAltFt, isConfirmed }`.
  * `isConfirmed` changes with the "spots" topic.
  */
-export function createDetections(queue) {
+export function createDetections(queue, clock) {
   return {
     /** Merges one poll's sightings, each with its `seenAt`, into an active session. */
     async record(sessionId, sightings) {
       if (sightings.length === 0) return;
       await queue.write(async (database, touch) => {
         if (!(await isSessionActive(database, sessionId))) return;
-        const rows = sightings.map((sighting) => rowOfSighting(sessionId, sighting));
+        const rows = sightings.map((sighting) => rowOfSighting(clock, sessionId, sighting));
         await insertRows(database, "detections", rows, MERGE_SIGHTING);
         const closest = rows.reduce((best, row) =>
           row.minDistanceKm < best.minDistanceKm ? row : best,

@@ -15,7 +15,7 @@ export async function openLogbook({ database, clock }) {
 
   return {
     spots: createSpots(queue, clock),
-    detections: createDetections(queue),
+    detections: createDetections(queue, clock),
     sessions: createSessions(queue, clock),
     nudges: createNudges(queue),
     life: createLife(queue),

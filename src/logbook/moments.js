@@ -23,6 +23,10 @@ export function momentAt(instant, utcOffsetMin = 0 - new Date(instant).getTimezo
   return { spottedAt, utcOffsetMin: offset, day: wallClock(spottedAt, offset).slice(0, 10) };
 }
 
+/** The moment of an instant where the device is now. A clock may know its own offset. */
+export const localMoment = (clock, instant = clock.now()) =>
+  momentAt(instant, clock.utcOffsetMin?.(instant));
+
 /** The moment of a written day and time ("14:05:00", or null), local unless it has an offset. */
 export function momentOn(day, time = null, utcOffsetMin = null) {
   if (day === null || time === null) return { ...UNDATED, day };

@@ -3,7 +3,7 @@ import * as valibot from "valibot";
 import { NOTE_LIMIT_CHARACTERS } from "../config.js";
 import { isAmbiguous, readDate, readTime } from "./dateText.js";
 import { LogbookError } from "./logbookError.js";
-import { momentAt, momentOn } from "./moments.js";
+import { localMoment, momentOn } from "./moments.js";
 
 // Military serials hold more than letters and digits: 54+01, T.23-01.
 // Seven letters running are a word, and "G-XLEA A388" is two things.
@@ -72,8 +72,8 @@ function checkFields(names, texts, spot = {}) {
   return { values, errors };
 }
 
-function checkMoment(dateText, timeText, now) {
-  const today = momentAt(now).day;
+function checkMoment(dateText, timeText, clock) {
+  const today = localMoment(clock).day;
   const date = dateText ? readDate(dateText, Number(today.slice(0, 4))) : null;
   const time = timeText ? readTime(timeText) : date;
   if (dateText && !date) return { errors: { date: `Write the date like ${today}.` } };
@@ -86,7 +86,9 @@ function checkMoment(dateText, timeText, now) {
   if (timeText && !date) return { errors: { date: "A time needs its date." } };
   const day = date && (date.dayFirst ?? date.monthFirst);
   if (day > today) return { errors: { date: "That date is in the future." } };
-  return { values: momentOn(day, time?.time, time?.utcOffsetMin) };
+  if (!time?.time) return { values: momentOn(day) };
+  const { utcOffsetMin } = localMoment(clock, Date.parse(`${day}T${time.time}`));
+  return { values: momentOn(day, time.time, time.utcOffsetMin ?? utcOffsetMin) };
 }
 
 const outcome = (values, errors) =>
@@ -96,9 +98,9 @@ const outcome = (values, errors) =>
  * Checks `{ registration, typeCode, date, time, note }` as typed; any may be blank. Returns
  * `{ values, errors }`, one of them null. `errors` holds a sentence under each wrong field's name.
  */
-export function checkTypedSpot(typed, now) {
+export function checkTypedSpot(typed, clock) {
   const fields = checkFields(Object.keys(FIELDS), typed);
-  const moment = checkMoment(typed.date?.trim(), typed.time?.trim(), now);
+  const moment = checkMoment(typed.date?.trim(), typed.time?.trim(), clock);
   return outcome({ ...fields.values, ...moment.values }, { ...fields.errors, ...moment.errors });
 }
 

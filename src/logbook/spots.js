@@ -1,7 +1,7 @@
 // Confirmed spots: marking, typing in, correcting, deleting and listing.
 import { REPEAT_SPOT_WINDOW_MS } from "../config.js";
 import { LogbookError } from "./logbookError.js";
-import { momentAt } from "./moments.js";
+import { localMoment } from "./moments.js";
 import { readFilterChoices, readLogPage } from "./paging.js";
 import { insertRows, spotRow, toSpot } from "./rows.js";
 import { checkSpotEdit, checkTypedSpot, requireValid } from "./spotRules.js";
@@ -82,7 +82,7 @@ export function createSpots(queue, clock) {
           const tap = await database.runAsync("INSERT OR IGNORE INTO taps VALUES (?)", [tapId]);
           if (tap.changes === 0) return { outcome: "replayed" };
         }
-        const facts = { ...sighting, ...momentAt(spottedAt), source };
+        const facts = { ...sighting, ...localMoment(clock, spottedAt), source };
         return saveUnlessRepeat(database, touch, facts, allowRepeat);
       });
     },
@@ -90,7 +90,7 @@ export function createSpots(queue, clock) {
     /** Saves `{ registration, typeCode, date, time, note }` as typed. Resolves as `mark` does. */
     add: (typed) =>
       queue.write((database, touch) => {
-        const values = requireValid(checkTypedSpot(typed, clock.now()));
+        const values = requireValid(checkTypedSpot(typed, clock));
         return saveSpot(database, touch, { ...values, source: "typed" });
       }),
 

@@ -1,4 +1,5 @@
 // The one running app, joined to the device. Screens and background tasks both start here.
+import { clock } from "../device/clock";
 import { discardSharedFiles } from "../device/files";
 import { foreground } from "../device/foreground.js";
 import { askForLocation } from "../device/location";
@@ -14,7 +15,6 @@ import { openDemoWorld, openLiveWorld } from "./worlds.js";
 
 const DEMO_OBSERVER = observerAt(DEMO_PLACE);
 
-const clock = { now: () => Date.now() };
 let opening = null;
 
 async function openSettings() {

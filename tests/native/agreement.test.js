@@ -81,13 +81,13 @@ describe.each([
   {
     platform: "iOS",
     source: "ios/WatchSessionModule.swift",
-    isCaller: (name) => name.endsWith(".ios.js"),
+    isCaller: (name) => name.endsWith(".ios.js") || name === "clock.js",
     definition: /Function\("(\w+)"\) \{ \((.*?)\)/g,
   },
   {
     platform: "Android",
     source: "android/src/main/java/expo/modules/watchsession/WatchSessionModule.kt",
-    // Code that both platforms run calls the module only on Android.
+    // Apart from the clock, code that both platforms run calls the module only on Android.
     isCaller: (name) => !name.endsWith(".ios.js"),
     definition: /Function\("(\w+)"\) \{(.*)/g,
   },

@@ -4,7 +4,7 @@ import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import { useToday } from "../../hooks/useLog.js";
 import { useIsLargeText } from "../../hooks/usePalette.js";
 import { useRuntime } from "../../hooks/useRuntime.js";
-import { momentAt, timeOfDay } from "../../logbook/moments.js";
+import { localMoment, timeOfDay } from "../../logbook/moments.js";
 import { spacing } from "../../theme.js";
 import { Button } from "../kit/Button.js";
 import { Sheet } from "../kit/Sheet.js";
@@ -25,7 +25,7 @@ export function MomentFields({ form }) {
   const [isPicking, setIsPicking] = useState(false);
 
   function fillInNow() {
-    const moment = momentAt(clock.now());
+    const moment = localMoment(clock);
     form.fill("date", moment.day);
     form.fill("time", timeOfDay(moment).slice(0, "14:05".length));
   }

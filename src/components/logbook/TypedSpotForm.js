@@ -20,7 +20,7 @@ export function TypedSpotForm() {
   const [date] = useState(useToday());
   const { form, isSaving, submit } = useSpotForm({
     values: { registration: "", typeCode: "", date, time: "", note: "" },
-    check: (typed) => checkTypedSpot(typed, clock.now()),
+    check: (typed) => checkTypedSpot(typed, clock),
     save: (typed) => saveSpot(() => logbook.spots.add(typed)),
   });
 

@@ -34,6 +34,7 @@ const androidModule = (phone, run) =>
 
 export const fakeSessionModule = (phone, run) => ({
   ...(phone.isAndroid ? androidModule : iosModule)(phone, run),
+  utcOffsetMin: (time) => phone.utcOffsetMin ?? 0 - new Date(time).getTimezoneOffset(),
   addListener: run.listen,
 });
 
