@@ -78,7 +78,7 @@ test("Acceptance check 4: the nearest switches at 7.4 km, and not at 7.7 km", as
   const rival = (slantKm) => atSlant(slantKm, { hex: "406a03", flight: "BAW283", bearingDeg: 200 });
   standIn.answer([atSlant(8)]);
   await app.open();
-  await expect(page.getByTestId("nearest")).toContainText("RYR123");
+  await expect(page.getByTestId("nearest")).toContainText(/RYR123.*Boeing 737-800/);
 
   standIn.answer([atSlant(8), rival(7.7)]);
   await app.poll(2);
@@ -117,7 +117,11 @@ test("one tap marks a row, undo takes it back, and a repeat asks first", async (
   await expect(page.getByText("Tail seen before · 2×")).toBeVisible();
 });
 
-test("the List keeps its place while Detail is open", async ({ app, page, standIn }) => {
+test("the List keeps its place behind Detail, and outlives a sky that empties there", async ({
+  app,
+  page,
+  standIn,
+}) => {
   standIn.answer(circlingTraffic(120, 0).map((record) => ({ ...record, gs: 0 })));
   await app.open();
   await expect(page.getByTestId("nearest")).toContainText("New type");
@@ -132,6 +136,12 @@ test("the List keeps its place while Detail is open", async ({ app, page, standI
   await button(page, "Back").click();
   await expect(row).toBeInViewport();
   expect((await rowOrder(page, "row")).length).toBeLessThan(40);
+
+  await row.getByRole("button").first().click();
+  standIn.answer([NEAR]);
+  await app.advance(70);
+  await button(page, "Back").click();
+  await expect(page.getByTestId("row-4ca7b5")).toBeVisible();
 });
 
 test("rows keep their order under a finger", async ({ app, page, standIn }) => {

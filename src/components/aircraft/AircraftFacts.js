@@ -1,5 +1,4 @@
 // Everything known about an aircraft, as ruled labels and values.
-import { memo } from "react";
 import {
   compassPoint,
   emergencyLabel,
@@ -42,14 +41,12 @@ function rarityOf(identity, typeCode) {
   return joinFacts(identity.isUnusual ? "Unusual" : "Common", rank);
 }
 
-const Fact = memo(FactLine);
-
 export function AircraftFacts({ aircraft, units, time }) {
   const { identity, emergencyKind, typeCode, route } = aircraft;
   const measured = (label, value, tone) => (
-    <Fact isMeasured label={label} value={value} tone={tone} />
+    <FactLine isMeasured label={label} value={value} tone={tone} />
   );
-  const named = (label, value) => <Fact label={label} value={value ?? NOT_KNOWN} />;
+  const named = (label, value) => <FactLine label={label} value={value ?? NOT_KNOWN} />;
   const squawk = joinFacts(aircraft.squawk, emergencyKind && emergencyLabel(emergencyKind));
   return (
     <>

@@ -1,4 +1,5 @@
 // All text: a style from the type scale, in a colour from the palette.
+import { memo } from "react";
 import { Text } from "react-native";
 import { extraTextScale } from "../../device/textScale";
 import { useStyles } from "../../hooks/usePalette.js";
@@ -25,7 +26,13 @@ export function scaledTextStyle(variant) {
 }
 
 /** `variant` is a key of `textStyles`, and `tone` a text colour of the palette. */
-export function AppText({ variant = "body", tone = "text", isCentred, style, ...rest }) {
+export const AppText = memo(function AppText({
+  variant = "body",
+  tone = "text",
+  isCentred,
+  style,
+  ...rest
+}) {
   const styles = useStyles(stylesFor);
   return (
     <Text
@@ -34,7 +41,7 @@ export function AppText({ variant = "body", tone = "text", isCentred, style, ...
       {...rest}
     />
   );
-}
+});
 
 const stylesFor = (palette) => ({
   ...Object.fromEntries(Object.keys(textStyles).map((name) => [name, scaledTextStyle(name)])),

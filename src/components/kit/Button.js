@@ -1,4 +1,5 @@
 // Buttons with words, and round ones with an icon.
+import { memo } from "react";
 import { useStyles } from "../../hooks/usePalette.js";
 import { corners, spacing, TOUCH_TARGET_PT } from "../../theme.js";
 import { AppText } from "./AppText.js";
@@ -14,7 +15,15 @@ const TONE_BY_KIND = {
 };
 
 /** `kind` is filled (one to a screen), outlined, plain, danger or done. */
-export function Button({ label, spokenLabel, kind = "outlined", icon, disabled, style, ...rest }) {
+export const Button = memo(function Button({
+  label,
+  spokenLabel,
+  kind = "outlined",
+  icon,
+  disabled,
+  style,
+  ...rest
+}) {
   const styles = useStyles(stylesFor);
   const tone = disabled ? "secondaryText" : TONE_BY_KIND[kind];
   return (
@@ -31,16 +40,22 @@ export function Button({ label, spokenLabel, kind = "outlined", icon, disabled, 
       </AppText>
     </Tappable>
   );
-}
+});
 
-export function RoundButton({ icon, tone = "text", isBare, style, ...rest }) {
+export const RoundButton = memo(function RoundButton({
+  icon,
+  tone = "text",
+  isBare,
+  style,
+  ...rest
+}) {
   const styles = useStyles(stylesFor);
   return (
     <Tappable style={[styles.round, !isBare && styles.ringed, style]} {...rest}>
       <Icon name={icon} tone={tone} size={isBare ? "large" : "medium"} />
     </Tappable>
   );
-}
+});
 
 const stylesFor = (palette) => ({
   button: {

@@ -1,4 +1,5 @@
 // The signature of a page (label, statement, explanation), and the heading of a group on it.
+import { memo } from "react";
 import { View } from "react-native";
 import { useStyles } from "../../hooks/usePalette.js";
 import { spacing } from "../../theme.js";
@@ -29,7 +30,7 @@ export function PageHeading({ label, title, explanation, variant = "title", trai
   );
 }
 
-export function GroupHeading({ title, count, style }) {
+export const GroupHeading = memo(function GroupHeading({ title, count, style }) {
   const styles = useStyles(stylesFor);
   return (
     <View style={[styles.line, styles.group, style]}>
@@ -44,7 +45,7 @@ export function GroupHeading({ title, count, style }) {
       )}
     </View>
   );
-}
+});
 
 const stylesFor = () => ({
   page: { gap: spacing.hair, paddingTop: spacing.snug, paddingBottom: spacing.base },

@@ -1,4 +1,5 @@
 // A card, and the hairline that divides things.
+import { memo } from "react";
 import { View } from "react-native";
 import { useStyles } from "../../hooks/usePalette.js";
 import { corners, spacing } from "../../theme.js";
@@ -11,9 +12,9 @@ export function Panel({ kind = "solid", isFlush, style, ...rest }) {
   return <Surface style={[styles.panel, styles[kind], isFlush && styles.flush, style]} {...rest} />;
 }
 
-export function Divider({ style }) {
+export const Divider = memo(function Divider({ style }) {
   return <View style={[useStyles(stylesFor).divider, style]} />;
-}
+});
 
 const stylesFor = (palette) => ({
   panel: {

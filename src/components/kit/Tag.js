@@ -1,4 +1,5 @@
 // A small tinted pill that states one fact, and the dot that stands beside a status word.
+import { memo } from "react";
 import { View } from "react-native";
 import { usePalette, useStyles } from "../../hooks/usePalette.js";
 import { corners, spacing } from "../../theme.js";
@@ -7,14 +8,14 @@ import { AppText } from "./AppText.js";
 const DOT_PT = 7;
 
 /** `tone` is accent, positive, danger or secondaryText. */
-export function Tag({ label, tone = "accent" }) {
+export const Tag = memo(function Tag({ label, tone = "accent" }) {
   const styles = useStyles(stylesFor);
   return (
     <AppText variant="tag" tone={tone} style={[styles.tag, styles[tone]]}>
       {label}
     </AppText>
   );
-}
+});
 
 /** `tags` is a list of `{ label, tone }`. */
 export function TagGroup({ tags, style }) {
@@ -29,9 +30,9 @@ export function TagGroup({ tags, style }) {
   );
 }
 
-export function StatusDot({ tone }) {
+export const StatusDot = memo(function StatusDot({ tone }) {
   return <View style={[useStyles(stylesFor).dot, { backgroundColor: usePalette()[tone] }]} />;
-}
+});
 
 const stylesFor = (palette) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.hair },

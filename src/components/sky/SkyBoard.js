@@ -16,6 +16,9 @@ import { SteadyList } from "./SteadyList.js";
 const WRAP_ABOVE_SCALE = 1.05;
 const PAIR_ABOVE_SCALE = 1.5;
 
+// FlashList would fill the screen two of these short rows at a time, measuring after each pair.
+const FIRST_DRAW = { initialDrawBatchSize: 12 };
+
 const SHARES = BOARD_COLUMNS.map(({ share }) => ({ flex: share }));
 const THIRDS = BOARD_COLUMNS.map(() => ({ width: "33.3%" }));
 const HALVES = BOARD_COLUMNS.map(() => ({ width: "50%" }));
@@ -151,6 +154,7 @@ export function SkyBoard({ sky, aircraft, filters, units, selectedHex, cautions,
   return (
     <SteadyList
       testID="sky-board"
+      overrideProps={FIRST_DRAW}
       items={items}
       order={`${filters} ${sort.key} ${sort.isReversed}`}
       renderItem={renderItem}

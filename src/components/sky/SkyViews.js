@@ -10,20 +10,21 @@ import { filterAircraft } from "./skyFilters.js";
 import { SkyList } from "./SkyList.js";
 import { useSkyMessages } from "./useSkyMessages.js";
 
-const VIEWS = { list: SkyList, map: SkyMap, board: SkyBoard };
+const VIEWS = { list: memo(SkyList), map: memo(SkyMap), board: memo(SkyBoard) };
 
-const staysHidden = (before, after) => !before.isShown && !after.isShown;
-
-const ViewLayer = memo(function ViewLayer({ name, isShown, ...shared }) {
+function ViewLayer({ name, isShown, shared }) {
+  // A hidden view keeps the sky that it last showed, so it costs nothing.
+  const [last, setLast] = useState(shared);
+  if (isShown && last !== shared) setLast(shared);
   const SkyView = VIEWS[name];
   return (
     <View aria-hidden={!isShown} style={[styles.layer, !isShown && styles.hidden]}>
       <CrashGuard what={`The ${name}`}>
-        <SkyView isShown={isShown} {...shared} />
+        <SkyView {...last} isShown={name === "map" ? isShown : undefined} />
       </CrashGuard>
     </View>
   );
-}, staysHidden);
+}
 
 export function SkyViews({ view, filters, onClearFilters, ...selection }) {
   const sky = useSky();
@@ -37,7 +38,7 @@ export function SkyViews({ view, filters, onClearFilters, ...selection }) {
   return (
     <View style={styles.fill}>
       {visited.map((name) => (
-        <ViewLayer key={name} name={name} isShown={name === view} {...shared} />
+        <ViewLayer key={name} name={name} isShown={name === view} shared={shared} />
       ))}
     </View>
   );
@@ -47,9 +48,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   layer: { position: "absolute", inset: 0 },
   // It keeps its size, so that its list need not be measured again.
-  hidden: {
-    opacity: 0,
-    pointerEvents: "none",
-    ...Platform.select({ web: { visibility: "hidden" } }),
-  },
+  hidden: Platform.select({
+    web: { contentVisibility: "hidden", zIndex: -1 },
+    default: { opacity: 0, pointerEvents: "none" },
+  }),
 });

@@ -1,12 +1,22 @@
 // The buttons that log an aircraft, and Point beside them.
 import { useNavigation } from "@react-navigation/native";
-import { memo } from "react";
+import { memo, useCallback, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { aircraftLabel } from "../../format.js";
 import { useSpotting } from "../../hooks/useSpotting.js";
 import { spacing } from "../../theme.js";
 import { Button, RoundButton } from "../kit/Button.js";
 import { wasJustSpotted } from "./aircraftWords.js";
+
+/** The handler never changes, so a button is not drawn again each time its aircraft moves. */
+function useMarkShown(aircraft) {
+  const { markSpotted } = useSpotting();
+  const shown = useRef(aircraft);
+  useLayoutEffect(() => {
+    shown.current = aircraft;
+  });
+  return useCallback(() => markSpotted(shown.current), [markSpotted]);
+}
 
 const PointButton = memo(function PointButton({ hex, disabled }) {
   const navigation = useNavigation();
@@ -22,14 +32,14 @@ const PointButton = memo(function PointButton({ hex, disabled }) {
 });
 
 export function SpotButton({ aircraft, time, kind = "outlined", style }) {
-  const { markSpotted } = useSpotting();
+  const mark = useMarkShown(aircraft);
   const isSpotted = wasJustSpotted(aircraft, time);
   return (
     <Button
       label={isSpotted ? "Spotted" : "Mark Spotted"}
       icon={isSpotted ? "checkmark" : "eye-outline"}
       kind={isSpotted ? "done" : kind}
-      onPress={() => markSpotted(aircraft)}
+      onPress={mark}
       style={style}
     />
   );
@@ -37,14 +47,14 @@ export function SpotButton({ aircraft, time, kind = "outlined", style }) {
 
 /** The one-tap form, for a row. */
 export function QuickSpotButton({ aircraft, isSpotted, ...look }) {
-  const { markSpotted } = useSpotting();
+  const mark = useMarkShown(aircraft);
   const name = aircraftLabel(aircraft);
   return (
     <RoundButton
       icon={isSpotted ? "checkmark-circle" : "eye-outline"}
       tone={isSpotted ? "positive" : "secondaryText"}
       label={isSpotted ? `${name} is spotted. Spot it again` : `Mark ${name} spotted`}
-      onPress={() => markSpotted(aircraft)}
+      onPress={mark}
       {...look}
     />
   );
