@@ -4,6 +4,8 @@ import { datumOf, followPosition } from "../device/location";
 import { hasTypedLocation } from "../settings.js";
 import { createStore } from "../store.js";
 
+const RECHECK_MS = 3000;
+
 export const observerAt = ({ lat, lon }) => ({ lat, lon, altitudeM: null, datum: "sea" });
 
 const observerFrom = ({ coords }, origin) => ({
@@ -32,17 +34,21 @@ export function createLocator({ settings, foreground, onError }) {
 
   function follow() {
     let isCurrent = true;
-    const timer = setTimeout(
-      () => store.getSnapshot().problem || acceptProblem("noFix"),
-      NO_FIX_AFTER_MS,
-    );
-    if (!store.getSnapshot().observer) update({ problem: null });
+    let timer = setTimeout(onProblem, NO_FIX_AFTER_MS, "noFix");
+    function onProblem(problem) {
+      if (!isCurrent) return;
+      acceptProblem(problem);
+      clearTimeout(timer);
+      // Android's shade can switch it on again while the app stays in front.
+      if (problem === "off") timer = setTimeout(restart, RECHECK_MS);
+    }
+    if (store.getSnapshot().problem === "denied") update({ problem: null });
     const following = followPosition({
       onFix: (location) => isCurrent && acceptFix(location),
-      onProblem: (problem) => isCurrent && acceptProblem(problem),
+      onProblem,
     }).catch((error) => {
       onError(error);
-      if (isCurrent) acceptProblem("noFix");
+      onProblem("noFix");
     });
     return () => {
       isCurrent = false;

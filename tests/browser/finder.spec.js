@@ -31,14 +31,14 @@ test("Acceptance check 11: the arrow turns green within 10°", async ({ app, pag
   const arrow = page.getByTestId("finder-arrow");
 
   await aim(page, 345, 32);
-  await expect(page.getByLabel("60° right")).toBeVisible();
+  await expect(page.getByLabel("Right: 60°")).toBeVisible();
   await aim(page, 45, 20);
-  await expect(page.getByLabel("12° up")).toBeVisible();
+  await expect(page.getByLabel("Up: 12°")).toBeVisible();
   await expect(arrow.locator("path")).toHaveAttribute("fill", lightPalette.text);
   expect(await page.evaluate(() => window.vibrations)).toBe(0);
 
   await aim(page, 45, 40);
-  await expect(page.getByLabel("8° down")).toBeVisible();
+  await expect(page.getByLabel("Down: 8°")).toBeVisible();
   await expect(arrow).toHaveAttribute("style", /rotate\(-?1(7\d|80)deg\)/);
   await expect(arrow.locator("path")).toHaveAttribute("fill", lightPalette.onTarget);
   await expect(page.getByText("On target")).toBeVisible();

@@ -29,7 +29,7 @@ test("a new user sees real aircraft, spots one, and finds it after a restart", a
   await tab(page, "Logbook").click();
   await expect(button(page, /VQ-BLX.*Embraer E190/)).toBeVisible();
   await tab(page, "Life List").click();
-  await expect(page.getByRole("group", { name: "1 tails" })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Tails: 1" })).toBeVisible();
   await expect(button(page, /VQ-BLX/)).toBeVisible();
 });
 
@@ -44,7 +44,7 @@ test("the demo needs no feed or permission, is labelled, and keeps nothing", asy
   await button(page, "Mark Spotted").click();
   await expect(page.getByText("Simulated traffic")).toBeVisible();
   await tab(page, "Life List").click();
-  await expect(page.getByRole("group", { name: "1 tails" })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Tails: 1" })).toBeVisible();
   await expect(label).toBeVisible();
   await app.advance(10);
   expect(standIn.requests).toEqual([]);
@@ -52,7 +52,7 @@ test("the demo needs no feed or permission, is labelled, and keeps nothing", asy
   await button(page, "Leave demo").click();
   await button(page, "Try a demo sky").click();
   await tab(page, "Life List").click();
-  await expect(page.getByRole("group", { name: "0 tails" })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Tails: 0" })).toBeVisible();
 
   await page.reload();
   await expect(button(page, "Get started")).toBeVisible();

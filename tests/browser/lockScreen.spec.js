@@ -51,8 +51,8 @@ test("Acceptance check 6: Spotted on the card gives one tail and one type", asyn
   await page.reload();
   await expect(panel).toContainText("Logged");
   await openTab(page, "Life List");
-  await expect(page.getByRole("group", { name: /^1 tail/ })).toBeVisible();
-  await expect(page.getByRole("group", { name: /^1 type/ })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Tails: 1" })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Types: 1" })).toBeVisible();
 });
 
 test("the card greys offline, says when nothing is overhead, and End ends the session", async ({

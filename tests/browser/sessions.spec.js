@@ -145,12 +145,12 @@ test("the recap follows a session while it is active", async ({ app, page, stand
   await startSession(page);
   await tab(page, "Sessions").click();
   await sessionRows(page).click();
-  await expect(countOf(page, "0 detections")).toBeVisible();
+  await expect(countOf(page, "Detections: 0")).toBeVisible();
 
   await page.clock.fastForward(10 * MINUTE_MS);
   standIn.answer([NEAR, FAR]);
   await app.poll(2);
-  await expect(countOf(page, "2 detections")).toBeVisible();
+  await expect(countOf(page, "Detections: 2")).toBeVisible();
   await expect(page.getByTestId("closest-pass")).toHaveText("5.0 km");
   await expect(page.getByTestId("duration")).toHaveText(/^1[01] min$/);
 });
@@ -158,12 +158,12 @@ test("the recap follows a session while it is active", async ({ app, page, stand
 test("the recap stays right after a spot is deleted", async ({ app, page, standIn }) => {
   await watchAndSpot({ app, page, standIn });
   await button(page, "Stop session").click();
-  await expect(countOf(page, "1 spots")).toBeVisible();
+  await expect(countOf(page, "Spots: 1")).toBeVisible();
   await page.getByTestId("spot-card").click();
   await button(page, "Delete spot").click();
 
-  await expect(countOf(page, "0 spots")).toBeVisible();
-  await expect(countOf(page, "2 detections")).toBeVisible();
+  await expect(countOf(page, "Spots: 0")).toBeVisible();
+  await expect(countOf(page, "Detections: 2")).toBeVisible();
   await expect(page.getByTestId("new-tails")).toContainText("None in this session.");
   await expect(page.getByTestId("new-types")).toContainText("None in this session.");
   await expect(page.getByTestId("spot-card")).toHaveCount(0);

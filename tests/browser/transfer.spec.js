@@ -27,7 +27,7 @@ async function importLog(page) {
 
 async function readLifeList(page, tailCount) {
   await press(page, "See your life list");
-  await expect(page.getByRole("group", { name: `${tailCount} tails` })).toBeVisible();
+  await expect(page.getByRole("group", { name: `Tails: ${tailCount}` })).toBeVisible();
   const tails = page.getByRole("button", { name: /^(G-XLEA|EI-DCL|N12345|PH-BHA)/ });
   await expect(tails).toHaveCount(tailCount);
   await expect(tails.filter({ hasText: "Airbus A380" })).toHaveCount(1);
@@ -135,5 +135,5 @@ test("a long import shows its progress, and leaves nothing if it is cut off", as
   await chooseFile(page, "Import a CSV", log);
   await press(page, "Add 20,000 spots");
   await press(page, "See your life list");
-  await expect(page.getByRole("group", { name: "20,000 tails" })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Tails: 20,000" })).toBeVisible();
 });

@@ -105,10 +105,10 @@ afterEach(() => jest.useRealTimers());
 test("it counts down the degrees, and taps once on reaching the target", async () => {
   await openFinder();
   await aim(145, 2);
-  expect(screen.getByLabelText("100° left")).toBeOnTheScreen();
-  expect(screen.getByLabelText("30° up")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Left: 100°")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Up: 30°")).toBeOnTheScreen();
   await aim(45, 44);
-  expect(screen.getByLabelText("12° down")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Down: 12°")).toBeOnTheScreen();
   expect(impactAsync).not.toHaveBeenCalled();
   for (const elevationDeg of [40, 43, 33]) await aim(45, elevationDeg);
   expect(screen.getByText("On target")).toBeOnTheScreen();

@@ -35,7 +35,7 @@ test("each permission is explained before it is asked for, and a spot outlives t
   phone.kill();
 
   await phone.openApp();
-  await press(phone, "Logbook", "tab");
+  await press(phone, "Logbook", phone.tabRole);
   expect(screen.getByRole("button", { name: /EI-DCL/ })).toBeOnTheScreen();
 });
 
@@ -102,4 +102,27 @@ test("the phone's height is read in its own datum, and only with an accuracy", a
   const { elevationDeg, isAndroid } = await elevationSeenFrom({ ...onTower, altitudeAccuracyM: 4 });
   expect(elevationDeg).toBeCloseTo(isAndroid ? 13 : 0, 0);
   expect((await elevationSeenFrom(onTower)).elevationDeg).toBeGreaterThan(40);
+});
+
+test("after a flight with the app still open, a spot has the day and time of where it lands", async () => {
+  const phone = await startPhone();
+  const { logbook } = (await phone.launch()).world.getSnapshot();
+  phone.utcOffsetMin = 12 * 60;
+  const sighting = { hex: "c81e2c", registration: "ZK-NZE", distanceKm: 2 };
+  const inAuckland = { day: "2026-06-14", time: "02:00", spottedAt: Date.now() };
+
+  expect((await logbook.spots.mark(sighting)).spot).toMatchObject(inAuckland);
+  const typed = { registration: "ZK-OKQ", date: "2026-06-14", time: "02:00" };
+  expect((await logbook.spots.add(typed)).spot).toMatchObject(inAuckland);
+  const session = await logbook.sessions.start({ startedAt: Date.now(), endsAt: Date.now() + 1e6 });
+  await logbook.detections.record(session.id, [{ ...sighting, seenAt: Date.now() }]);
+  expect((await logbook.detections.page({})).items).toMatchObject([{ day: "2026-06-14" }]);
+});
+
+test("location that is switched on from the shade is picked up", async () => {
+  const phone = await launchWith({ allows: { locationServices: false } });
+  await phone.wait(20);
+  phone.allows.locationServices = true;
+  await phone.wait(6);
+  expect(screen.getByRole("button", { name: /^Nearest: RYR123/ })).toBeOnTheScreen();
 });

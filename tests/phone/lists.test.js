@@ -19,12 +19,12 @@ async function openLogbook() {
     perform(() => fireEvent.changeText(screen.getByLabelText(label), text));
   await phone.wait(1);
   await press("Mark Spotted");
-  await press("Logbook", "tab");
-  return { logbook, press, type };
+  await press("Logbook", phone.tabRole);
+  return { phone, logbook, press, type };
 }
 
 test("a marked spot takes a note, and a typed one joins it in the life list", async () => {
-  const { logbook, press, type } = await openLogbook();
+  const { phone, logbook, press, type } = await openLogbook();
   await press(new RegExp(`^${SPEEDBIRD.r}`));
   await type("Note", "Gear down");
   await press("Save changes");
@@ -38,8 +38,8 @@ test("a marked spot takes a note, and a typed one joins it in the life list", as
   await press("Save spot");
   expect(await logbook.life.entry("tail", "gaist")).toMatchObject({ typeCode: "SPIT" });
 
-  await press("Life List", "tab");
-  expect(screen.getByLabelText("2 tails")).toBeOnTheScreen();
+  await press("Life List", phone.tabRole);
+  expect(screen.getByLabelText("Tails: 2")).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Your tails went from 1 \(Aug 2019\) to 2/)).toBeOnTheScreen();
   await press(/^G-AIST/);
   expect(screen.getByText("1 August 2019")).toBeOnTheScreen();

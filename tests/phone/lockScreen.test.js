@@ -68,8 +68,8 @@ test("Acceptance check 6: Spotted on the card makes a spot, one tail and one typ
   await phone.setInFront(true);
   await phone.settle(() => fireEvent.press(screen.getByLabelText(/^Life List/)));
   await phone.wait(1);
-  expect(screen.getByLabelText(/^1 tail/)).toBeOnTheScreen();
-  expect(screen.getByLabelText(/^1 type/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Tails: 1")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Types: 1")).toBeOnTheScreen();
 });
 
 test("the card gives the facts in the user's units, with the credit and no position", async () => {

@@ -1,6 +1,7 @@
 // Guidance with a working compass: the arrow, and how far to move the phone.
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 import { formatDegrees, formatLook } from "../../format.js";
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { useTextScale } from "../../hooks/usePalette.js";
 import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
@@ -29,6 +30,7 @@ const move = (degrees, forward, backward) => ({
 export function ArrowGuide({ aircraft, guidance }) {
   const size = useDialSize();
   const { rightDeg, upDeg, arrowDeg, isOnTarget } = guidance;
+  useAnnouncement(isOnTarget && "On target");
   return (
     <>
       <FinderMiddle>

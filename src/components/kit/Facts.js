@@ -1,4 +1,5 @@
 // A ruled label and value, and a card of counts split by hairlines.
+import { memo } from "react";
 import { View } from "react-native";
 import { formatCount } from "../../format.js";
 import { useStyles, useTextScale } from "../../hooks/usePalette.js";
@@ -9,7 +10,7 @@ import { Panel } from "./Panel.js";
 const MOST_COLUMNS_AT_USUAL_SIZE = 4.5;
 
 /** A value that `isMeasured` is set in mono. */
-export function FactLine({ label, value, isMeasured, tone, testID }) {
+export const FactLine = memo(function FactLine({ label, value, isMeasured, tone, testID }) {
   const styles = useStyles(stylesFor);
   return (
     <View accessible style={styles.fact}>
@@ -24,9 +25,9 @@ export function FactLine({ label, value, isMeasured, tone, testID }) {
       </AppText>
     </View>
   );
-}
+});
 
-/** `counts` is a list of `{ label, value }`. Each is read out as "12 tails". */
+/** `counts` is a list of `{ label, value }`. Each is read out as "Tails: 12". */
 export function CountStrip({ counts, style }) {
   const styles = useStyles(stylesFor);
   const isStacked = useTextScale() * counts.length > MOST_COLUMNS_AT_USUAL_SIZE;
@@ -39,7 +40,7 @@ export function CountStrip({ counts, style }) {
             key={label}
             accessible
             role="group"
-            aria-label={`${figure} ${label.toLowerCase()}`}
+            aria-label={`${label}: ${figure}`}
             style={[
               styles.count,
               !isStacked && styles.column,

@@ -1,5 +1,6 @@
 // What a screen shows when it is empty, loading or failing, and a line of warning within one.
 import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { useStyles } from "../../hooks/usePalette.js";
 import { corners, spacing } from "../../theme.js";
 import { AppText } from "./AppText.js";
@@ -76,6 +77,17 @@ export function Caution({ message, tone = "accent", icon, actions = [], onDismis
           ))}
         </View>
       )}
+    </View>
+  );
+}
+
+/** Why a step failed, announced as it appears. With no message it is not there. */
+export function Failure({ message }) {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <View accessible role="alert">
+      <Caution tone="danger" message={message} />
     </View>
   );
 }

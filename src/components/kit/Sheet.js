@@ -1,10 +1,11 @@
-// A bottom sheet as tall as its content. The modal keeps focus in it and handles Android's Back.
+// A bottom sheet as tall as its content.
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { Modal, Pressable, useWindowDimensions } from "react-native";
+import { Pressable, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStyles } from "../../hooks/usePalette.js";
 import { corners, spacing } from "../../theme.js";
+import { Overlay } from "./Overlay.js";
 
 const MOST_HEIGHT_SHARE = 0.85;
 const SCRIM_OPACITY = 0.5;
@@ -15,13 +16,7 @@ export function Sheet({ label, onClose, children }) {
   const { bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay isTransparent label={label} onClose={onClose}>
       <GestureHandlerRootView style={styles.fill}>
         <Pressable role="button" aria-label="Close" onPress={onClose} style={styles.scrim} />
         <BottomSheet
@@ -42,7 +37,7 @@ export function Sheet({ label, onClose, children }) {
           </BottomSheetScrollView>
         </BottomSheet>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,7 @@
 // A text input with its label, and its hint or error beneath.
 import { useState } from "react";
 import { TextInput, View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { usePalette, useStyles } from "../../hooks/usePalette.js";
 import { corners, spacing, TOUCH_TARGET_PT } from "../../theme.js";
 import { AppText, scaledTextStyle } from "./AppText.js";
@@ -10,6 +11,7 @@ export function TextField(props) {
   const { label, isLabelHidden, hint, error, counter, style, onFocus, onBlur, ...input } = props;
   const styles = useStyles(stylesFor);
   const palette = usePalette();
+  useAnnouncement(error);
   const [hasFocus, setHasFocus] = useState(false);
   return (
     <View style={[styles.field, style]}>

@@ -1,14 +1,14 @@
 // Choosing the type or airline to filter by, from those that the log holds.
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
-import { Modal, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useLogChoices } from "../../hooks/useLog.js";
 import { useNames } from "../../hooks/useNames.js";
 import { matchesWords } from "../../reference/matchesWords.js";
 import { spacing } from "../../theme.js";
 import { PageHeading } from "../kit/Headings.js";
 import { LoadingBlocks, Notice, ReadFailure } from "../kit/Notices.js";
+import { Overlay } from "../kit/Overlay.js";
 import { Page } from "../kit/Page.js";
 import { OptionRow } from "./OptionRow.js";
 import { SearchField } from "./SearchField.js";
@@ -56,38 +56,30 @@ export function CodeChooser({ log, facet, value, onChoose, onClose }) {
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      {/* It covers the tab bar, so the page must keep clear of the home bar itself. */}
-      <BottomTabBarHeightContext value={undefined}>
-        <Page isBare>
-          <View style={styles.gutter}>
-            <PageHeading title={title} variant="heading" />
-            <SearchField
-              label={`Search ${facet}s`}
-              value={search}
-              onChangeText={setSearch}
-              onCancel={onClose}
-            />
-          </View>
-          <View role="radiogroup" aria-label={title} style={styles.options}>
-            <FlashList
-              data={search ? found : [{ code: null, name: `Any ${facet}` }, ...found]}
-              renderItem={renderItem}
-              keyExtractor={keyOf}
-              ListFooterComponent={listEnd()}
-              maintainVisibleContentPosition={{ disabled: true }}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.gutter}
-            />
-          </View>
-        </Page>
-      </BottomTabBarHeightContext>
-    </Modal>
+    <Overlay label={title} onClose={onClose}>
+      <Page isBare>
+        <View style={styles.gutter}>
+          <PageHeading title={title} variant="heading" />
+          <SearchField
+            label={`Search ${facet}s`}
+            value={search}
+            onChangeText={setSearch}
+            onCancel={onClose}
+          />
+        </View>
+        <View role="radiogroup" aria-label={title} style={styles.options}>
+          <FlashList
+            data={search ? found : [{ code: null, name: `Any ${facet}` }, ...found]}
+            renderItem={renderItem}
+            keyExtractor={keyOf}
+            ListFooterComponent={listEnd()}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.gutter}
+          />
+        </View>
+      </Page>
+    </Overlay>
   );
 }
 

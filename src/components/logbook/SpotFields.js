@@ -76,6 +76,8 @@ export function NoteField({ form }) {
       name="note"
       label="Note"
       multiline
+      // iOS lifts a field above the keyboard only if it does not scroll by itself.
+      scrollEnabled={false}
       counter={`${noteLength(text)}/${NOTE_LIMIT_CHARACTERS}`}
       liveError={checkField("note", text).error}
     />

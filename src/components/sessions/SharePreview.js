@@ -1,22 +1,22 @@
 // Shows the card over black, exactly as it will be sent, and sends it.
 import { useMutation } from "@tanstack/react-query";
 import { useRef } from "react";
-import { Modal, ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { APP_NAME } from "../../config.js";
 import { shareViewAsImage } from "../../device/shareImage.js";
 import { PaletteContext } from "../../hooks/usePalette.js";
 import { darkPalette, spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
 import { Button } from "../kit/Button.js";
-import { Caution } from "../kit/Notices.js";
+import { Failure } from "../kit/Notices.js";
+import { Overlay } from "../kit/Overlay.js";
 import { RecapCard } from "./RecapCard.js";
 
 const fileNameOf = ({ date }) => `${APP_NAME} ${date}.png`.toLowerCase().replaceAll(" ", "-");
 
 export function SharePreview({ facts, onClose }) {
   const card = useRef(null);
-  const { top, bottom } = useSafeAreaInsets();
   const sharing = useMutation({
     mutationFn: () => shareViewAsImage(card, fileNameOf(facts)),
     networkMode: "always",
@@ -24,14 +24,9 @@ export function SharePreview({ facts, onClose }) {
   });
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label="Share card"
-      onRequestClose={onClose}
-    >
+    <Overlay label="Share card" onClose={onClose}>
       <PaletteContext value={darkPalette}>
-        <View style={[styles.backdrop, { paddingTop: top, paddingBottom: bottom }]}>
+        <SafeAreaView style={styles.backdrop}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.stage}>
             <RecapCard ref={card} facts={facts} />
             <AppText variant="note" tone="secondaryText" isCentred>
@@ -40,14 +35,9 @@ export function SharePreview({ facts, onClose }) {
           </ScrollView>
           <View style={styles.actions}>
             {/* The modal covers the toast, so a failure is told here. */}
-            {sharing.isError && (
-              <View role="alert">
-                <Caution
-                  tone="danger"
-                  message={`The card was not shared. ${sharing.error.message}`}
-                />
-              </View>
-            )}
+            <Failure
+              message={sharing.error && `The card was not shared. ${sharing.error.message}`}
+            />
             <Button
               kind="filled"
               icon="share-outline"
@@ -57,9 +47,9 @@ export function SharePreview({ facts, onClose }) {
             />
             <Button kind="plain" label="Close" onPress={onClose} />
           </View>
-        </View>
+        </SafeAreaView>
       </PaletteContext>
-    </Modal>
+    </Overlay>
   );
 }
 

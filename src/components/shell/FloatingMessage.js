@@ -1,6 +1,7 @@
 // A short message in ink that floats over the page, speaks itself, and leaves after a while.
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
+import { useAnnouncement } from "../../hooks/useAnnouncement.js";
 import { PaletteContext, useIsLargeText, useStyles } from "../../hooks/usePalette.js";
 import { corners, darkPalette, spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
@@ -14,8 +15,8 @@ export function FloatingMessage({ message, icon, stayMs, onDismiss }) {
   const isLargeText = useIsLargeText();
   const { title, detail, tone, action, onOpen } = message;
 
+  useAnnouncement(`${title}. ${detail ?? ""}`);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${message.title}. ${message.detail ?? ""}`);
     const timer = setTimeout(onDismiss, stayMs);
     return () => clearTimeout(timer);
   }, [message, stayMs, onDismiss]);

@@ -1,10 +1,13 @@
 // The four tabs: an outline icon over a small capital label, on a hairline.
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { useStyles } from "../../hooks/usePalette.js";
 import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
 import { Icon } from "../kit/Icon.js";
 import { Tappable } from "../kit/Tappable.js";
+
+// VoiceOver has no trait for a tab, and would not read one as a control.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 export function TabBar({ state, descriptors, navigation, insets }) {
   const styles = useStyles(stylesFor);
@@ -21,7 +24,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
         return (
           <Tappable
             key={key}
-            role="tab"
+            role={TAB_ROLE}
             label={title}
             aria-selected={isCurrent}
             onPress={open}

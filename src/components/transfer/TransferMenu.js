@@ -4,7 +4,7 @@ import { MEGABYTE } from "../../logbook/textFile.js";
 import { PageHeading } from "../kit/Headings.js";
 import { Page } from "../kit/Page.js";
 import { LinkRow, SettingGroup } from "../settings/SettingRows.js";
-import { TransferFailure } from "./TransferFailure.js";
+import { Failure } from "../kit/Notices.js";
 
 export function TransferMenu({ transfer }) {
   return (
@@ -13,7 +13,7 @@ export function TransferMenu({ transfer }) {
         title="Import and export"
         explanation="Your log is yours to bring and to take."
       />
-      <TransferFailure message={transfer.failure} />
+      <Failure message={transfer.failure} />
       <SettingGroup
         title="Bring a log in"
         note={`A CSV of up to ${IMPORT_LIMIT_BYTES / MEGABYTE} MB, with columns such as Reg, Type, Date and Notes. You see what it adds before anything changes.`}

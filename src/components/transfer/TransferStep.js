@@ -1,13 +1,13 @@
 // The frame of a step that waits for a decision: its actions, a way out, and any failure.
 import { Button } from "../kit/Button.js";
 import { Page } from "../kit/Page.js";
-import { TransferFailure } from "./TransferFailure.js";
+import { Failure } from "../kit/Notices.js";
 
 /** `action` is the filled button, if the step has one. */
 export function TransferStep({ transfer, action, leaveLabel = "Cancel", ...page }) {
   const footer = (
     <>
-      <TransferFailure message={transfer.failure} />
+      <Failure message={transfer.failure} />
       {action && <Button kind="filled" {...action} />}
       <Button label={leaveLabel} onPress={transfer.cancel} />
     </>

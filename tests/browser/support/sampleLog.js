@@ -29,6 +29,6 @@ export const expectEntries = (page, titles) =>
   expect.poll(() => rowTitles(page, "life-row")).toEqual(titles);
 
 export async function expectCounts(page, { tails, types }) {
-  await expect(page.getByRole("group", { name: `${tails} tails`, exact: true })).toBeVisible();
-  await expect(page.getByRole("group", { name: `${types} types`, exact: true })).toBeVisible();
+  await expect(page.getByRole("group", { name: `Tails: ${tails}`, exact: true })).toBeVisible();
+  await expect(page.getByRole("group", { name: `Types: ${types}`, exact: true })).toBeVisible();
 }

@@ -80,6 +80,7 @@ export async function startPhone({ settings, allows, position = OBSERVER } = {})
 
   const phone = {
     isAndroid: Platform.OS === "android",
+    tabRole: Platform.OS === "ios" ? "button" : "tab",
     folder: mkdtempSync(join(tmpdir(), "phone-")),
     feed: await startStandIn(),
     position,
