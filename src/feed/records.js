@@ -1,7 +1,7 @@
 // Reads the feed's raw records into fixes. Written by hand: it runs on every record of every poll.
 import { POSITION_LIFETIME_S } from "../config.js";
+import { FEED_REGISTRATION, HEX_ADDRESS, TYPE_CODE } from "../sky/identifiers.js";
 
-const HEX = /^~?[0-9a-f]{6}$/;
 const EMERGENCY = /^[a-z_]{1,20}$/;
 const GROUND_EQUIPMENT = new Set(["TWR", "GND", "SERV"]);
 const EMERGENCY_SQUAWKS = new Map([
@@ -36,8 +36,8 @@ function textReader(pattern) {
 }
 
 const readCallsign = textReader(/^(?!0+$)[A-Z0-9][A-Z0-9-]{1,7}$/);
-const readRegistration = textReader(/^[A-Z0-9][A-Z0-9+. -]{1,11}$/);
-const readTypeCode = textReader(/^[A-Z0-9]{2,4}$/);
+const readRegistration = textReader(FEED_REGISTRATION);
+const readTypeCode = textReader(TYPE_CODE);
 const readCategory = textReader(/^[A-D][0-7]$/);
 const readSquawk = textReader(/^[0-7]{4}$/);
 
@@ -95,8 +95,8 @@ function readRecord(record, hex) {
 function hexOf(record) {
   const hex = record?.hex;
   if (typeof hex !== "string") return null;
-  if (HEX.test(hex)) return hex;
-  return HEX.test(hex.toLowerCase()) ? hex.toLowerCase() : null;
+  if (HEX_ADDRESS.test(hex)) return hex;
+  return HEX_ADDRESS.test(hex.toLowerCase()) ? hex.toLowerCase() : null;
 }
 
 /** Every record ends up in `fixes`, or in `leftOut` with the rule that put it there. */

@@ -89,7 +89,7 @@ export function useTransfer() {
     answerDateOrder: step((dateOrder) => readSpots(stage.file, dateOrder)),
     importSpots: step(async () => {
       const spots = await logbook.transfer.importSpots(stage.spots, showProgress("Adding spots"));
-      return { name: "done", added: { spots } };
+      return { name: "done", added: { spots, details: stage.completions.length } };
     }),
     restoreBackup: step(async () => {
       const added = await logbook.transfer.restoreBackup(stage.backup, showProgress("Restoring"));

@@ -24,6 +24,7 @@ const aircraft = {
   callsign: nullable(text),
   registration: nullable(text),
   typeCode: nullable(text),
+  airlineCode: nullable(text),
   route: nullable(text),
 };
 

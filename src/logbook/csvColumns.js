@@ -13,7 +13,8 @@ const COLUMN_NAMES = {
     seenon timestamp firstseen spotted seen when datum fecha day`,
   time: "time timespotted timeseen localtime",
   note: "note notes comment comments remark remarks memo description",
-  callsign: "callsign",
+  airline: "airline operator carrier",
+  callsign: "callsign flight flightno flightnumber",
   hex: "hex hexcode icaohex icao24 modes modescode",
   altitude: "altitudeft altft",
   route: "route",
@@ -64,7 +65,10 @@ export function headerScore(cells) {
 /** As `columnsOf`. With no registration column, one headed "Aircraft" that holds them is it. */
 export function assignColumns(headings, sampleRows) {
   const columns = columnsOf(headings);
-  if ("registration" in columns) return columns;
+  // "Serial" is a military registration in one log, and a row number in another.
+  const isCertain =
+    "registration" in columns && !/^\W*serial\W*$/i.test(headings[columns.registration]);
+  if (isCertain) return columns;
   const holdsRegistrations = (column) => {
     const cells = sampleRows.map((row) => row[column] ?? "").filter((cell) => cell.trim());
     return cells.filter(isCivilRegistration).length > cells.length / 2;

@@ -23,6 +23,7 @@ const COLUMNS = {
   Type: (spot) => spot.typeCode,
   Date: isoMoment,
   Note: (spot) => spot.note,
+  Airline: (spot) => spot.airlineCode,
   Callsign: (spot) => spot.callsign,
   Hex: (spot) => spot.hex,
   "Altitude (ft)": (spot) => spot.altFt,

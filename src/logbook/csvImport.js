@@ -1,25 +1,27 @@
 // Reads spots from a spotter's CSV. It writes nothing: the result is shown before it is imported.
 import { FEED_CREDIT, IMPORT_LIMIT_BYTES } from "../config.js";
+import { FEED_REGISTRATION, HEX_ADDRESS, TYPE_CODE } from "../sky/identifiers.js";
 import { inBatches, stepProgress } from "./batches.js";
 import { withoutFormulaGuard } from "./csvExport.js";
 import { readTable } from "./csvTable.js";
 import { isAmbiguous, readDate, readTime } from "./dateText.js";
-import { momentOn } from "./moments.js";
+import { AIRLINE_CODE } from "./followedAirlines.js";
+import { DAY_MS, momentAt, momentOn } from "./moments.js";
 import { checkField, NAMELESS_SPOT } from "./spotRules.js";
 import { quoted, readTextFile, refusedFile } from "./textFile.js";
 import { resolveTypes } from "./typeText.js";
 
 export const DATE_ORDERS = ["dayFirst", "monthFirst"];
 
-const NOT_KNOWN = /^([-–—?.]*|#?n\/a|na|null|none|nil|unknown|unk|tbc)$/i;
+const NOT_KNOWN = /^([-–—?.]*|#?n\/a|na|null|none|nil|unknown|unk|unid|tb[ac]|n\/k|no reg)$/i;
 const SUM_ROW = /^(sub|grand )?(totals?|sum|count)\b/i;
 const LONGEST_ROUTE_CHARACTERS = 40;
-const FEED_REGISTRATION = /^[A-Z0-9][A-Z0-9+. -]{1,11}$/;
+const NUMERIC_DATE = /^\d{1,4}([-./])\d{1,2}\1\d{2,4}$/;
 const IN_QUOTES = /^"([^"]*)"$/;
 
 // Details that a spot can do without. One that cannot be read is left out, and the spot is kept.
 const DETAILS = {
-  hex: (text) => (/^~?[0-9a-f]{6}$/i.test(text) ? text.toLowerCase() : null),
+  hex: (text) => (HEX_ADDRESS.test(text.toLowerCase()) ? text.toLowerCase() : null),
   callsign: (text) => (/^[\w@ .-]{1,12}$/.test(text) ? text.toUpperCase() : null),
   altitude: (text) => (/^-?\d{1,3}[ ,.]?\d{0,3}$/.test(text) ? wholeFeetOf(text) : null),
   route: (text) => (text.length <= LONGEST_ROUTE_CHARACTERS ? text : null),
@@ -28,10 +30,12 @@ const DETAILS = {
 const wholeFeetOf = (text) =>
   Math.round(Number(text.replace(/[ ,.](?=\d{3})/, "").replace(",", ".")));
 
-// The feed's registrations are freer than typed ones, and a row of our own comes back as it left.
+// A row of our own comes back as it left.
 const isOwnExport = ({ credit }) => credit === FEED_CREDIT;
 
 function readRegistration(cells) {
+  if (NUMERIC_DATE.test(cells.registration ?? ""))
+    return { error: "That is a date, not a registration." };
   const checked = checkField("registration", cells.registration);
   const isFromFeed = isOwnExport(cells) && FEED_REGISTRATION.test(cells.registration ?? "");
   return isFromFeed ? { value: cells.registration } : checked;
@@ -57,7 +61,7 @@ function provenDateOrder(dates) {
 }
 
 /** `{ spot, omissions }`, or `{ reason }` for a row that makes no spot. */
-function readRecord({ cells, date, problem }, dateOrder, typeCodes) {
+function readRecord({ cells, date, problem }, { dateOrder, typeCodes, airlineCodes, latestDay }) {
   if (problem) return { reason: problem };
   const registration = readRegistration(cells);
   if (registration.error) return { reason: `${quoted(cells.registration)}: ${registration.error}` };
@@ -71,17 +75,24 @@ function readRecord({ cells, date, problem }, dateOrder, typeCodes) {
     if (cells[name] && value === null) omissions.push(`${quoted(cells[name])} is not ${label}.`);
     return value;
   };
-  const typeCode = optional("typeCode", "one known type", (text) => typeCodes.get(text));
+  const typeCode = optional("typeCode", "one known type", (text) =>
+    isOwnExport(cells) && TYPE_CODE.test(text) ? text : typeCodes.get(text),
+  );
   const hex = optional("hex", "a hex address", DETAILS.hex);
   if (!registration.value && !typeCode && !hex) {
     return { reason: [...omissions, NAMELESS_SPOT].join(" ") };
   }
   const time = optional("time", "a time on a date", (text) => date && readTime(text)) ?? date;
   const day = date && (date[dateOrder] ?? date.dayFirst ?? date.monthFirst);
+  if (day > latestDay && !isOwnExport(cells))
+    return { reason: `${quoted(cells.date)} is in the future.` };
   const spot = {
     registration: registration.value,
     typeCode,
     hex,
+    airlineCode: optional("airline", "one known airline", (text) =>
+      isOwnExport(cells) && AIRLINE_CODE.test(text) ? text : airlineCodes.get(text),
+    ),
     callsign: optional("callsign", "a callsign", DETAILS.callsign),
     altFt: optional("altitude", "a height in feet", DETAILS.altitude),
     route: optional("route", "a route", DETAILS.route),
@@ -105,10 +116,10 @@ async function readRecords(records, now, onProgress) {
 }
 
 /**
- * Reads `file`, a `{ size, readBytes() }`. Resolves to `{ spots, rejected, omissions, unread }`:
- * the middle two as `[{ row, reason }]`, the last as phrases. Where day and month cannot be told
- * apart it resolves to `{ question: { row, text, dayFirst, monthFirst } }`: ask, and read again
- * with one of DATE_ORDERS as `dateOrder`.
+ * Reads `file`, a `{ size, readBytes() }`. Resolves to `{ spots, rejected, omissions, unread,
+ * unlistedTypes }`: `rejected` and `omissions` as `[{ row, reason }]`, `unread` as phrases. Where
+ * day and month cannot be told apart it resolves to `{ question: { row, text, dayFirst,
+ * monthFirst } }`: ask, and read again with one of DATE_ORDERS as `dateOrder`.
  */
 export async function readSpotFile(file, { reference, now, dateOrder, onProgress }) {
   const text = await readTextFile(file, IMPORT_LIMIT_BYTES);
@@ -126,11 +137,21 @@ export async function readSpotFile(file, { reference, now, dateOrder, onProgress
     return { question: { row: doubtful.row, text: doubtful.cells.date, dayFirst, monthFirst } };
   }
 
-  const typeTexts = new Set(records.map(({ cells }) => cells.typeCode).filter(Boolean));
-  const typeCodes = await resolveTypes([...typeTexts], reference);
-  const result = { spots: [], rejected: [], omissions: [], unread: table.unread };
+  const textsOf = (field) => [...new Set(records.map(({ cells }) => cells[field]).filter(Boolean))];
+  const typeCodes = await resolveTypes(textsOf("typeCode"), reference);
+  const airlineCodes = await reference.airlineCodesFor(textsOf("airline"));
+  const listed = await reference.types([...typeCodes.values()]);
+  const unlistedTypes = [...new Set(typeCodes.values())].filter((code) => !listed.has(code));
+  // It is already tomorrow in some places.
+  const latestDay = momentAt(now + DAY_MS).day;
+  const result = { spots: [], rejected: [], omissions: [], unread: table.unread, unlistedTypes };
   const sortOut = ({ row, ...record }) => {
-    const { spot, omissions, reason } = readRecord(record, order, typeCodes);
+    const { spot, omissions, reason } = readRecord(record, {
+      dateOrder: order,
+      typeCodes,
+      airlineCodes,
+      latestDay,
+    });
     if (!spot) return void result.rejected.push({ row, reason });
     result.spots.push(spot);
     if (omissions.length > 0) result.omissions.push({ row, reason: omissions.join(" ") });

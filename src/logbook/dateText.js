@@ -1,4 +1,5 @@
 // Reads dates and times as people and spreadsheets write them, and never guesses day from month.
+import { MINUTE_MS } from "../config.js";
 import { DAY_MS, isDay } from "./moments.js";
 
 const MONTHS = [
@@ -26,6 +27,16 @@ const LARGEST_OFFSET_MIN = 14 * 60;
 // A date cell that lost its format is saved as the number of days since this one.
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
+const SPREADSHEET_NUMBER = /^\d{5}([.,]\d+)?$/;
+
+/** The fraction is the time of day, which is read to the nearest minute. */
+function spreadsheetDate(text) {
+  const days = Number(text.replace(",", "."));
+  const minutes = Math.round((days * DAY_MS) / MINUTE_MS);
+  const written = new Date(SPREADSHEET_EPOCH + minutes * MINUTE_MS).toISOString();
+  return written.slice(0, Number.isInteger(days) ? 10 : 16);
+}
+
 const padded = (number) => String(number).padStart(2, "0");
 
 function calendarDay(year, month, day) {
@@ -48,9 +59,6 @@ function readDay(text, thisYear) {
   const dayOf = (year, month, day) =>
     calendarDay(fullYear(year, thisYear), Number(month), Number(day));
 
-  if (/^\d{5}$/.test(text)) {
-    return certain(new Date(SPREADSHEET_EPOCH + Number(text) * DAY_MS).toISOString().slice(0, 10));
-  }
   const parts = /^\d{8}$/.test(text)
     ? [text.slice(0, 4), text.slice(4, 6), text.slice(6)]
     : (text.match(/\d+|[^\d\s.,/'-]+/g) ?? []);
@@ -87,6 +95,7 @@ export function readTime(text) {
  */
 export function readDate(text, thisYear) {
   if (text.length > LONGEST_DATE_CHARACTERS) return null;
+  if (SPREADSHEET_NUMBER.test(text.trim())) return readDate(spreadsheetDate(text), thisYear);
   const plain = text.trim().toLowerCase().replace(WEEKDAY, "").replace(ORDINAL, "$1");
   const [, datePart = plain, timePart] = TIME_AFTER_DATE.exec(plain) ?? [];
   const days = readDay(datePart, thisYear);

@@ -20,12 +20,12 @@ const LIKENESSES = [
   { keyOf: () => [], fits: (spot) => spot.day === null && !spot.note },
 ];
 
-/** Each held spot accounts for one row only, so two like rows in a file stay two spots. */
-function withoutHeld(spots, held, likenesses = LIKENESSES) {
-  let unmatched = spots;
+/** A Map from each spot to its like among `held`. A held spot accounts for one row only. */
+function pairWithHeld(spots, held, likenesses = LIKENESSES) {
+  const pairs = new Map();
   let unclaimed = held;
   for (const { keyOf, fits } of likenesses) {
-    if (unmatched.length === 0 || unclaimed.length === 0) break;
+    if (pairs.size === spots.length || unclaimed.length === 0) break;
     const fullKey = (spot) => `${aircraftOf(spot)}|${keyOf(spot).join("|")}`;
     const groups = new Map();
     for (const spot of unclaimed) {
@@ -33,24 +33,51 @@ function withoutHeld(spots, held, likenesses = LIKENESSES) {
       if (!groups.has(key)) groups.set(key, []);
       groups.get(key).push(spot);
     }
-    unmatched = unmatched.filter((spot) => !(fits(spot) && groups.get(fullKey(spot))?.pop()));
+    for (const spot of spots) {
+      const like = !pairs.has(spot) && fits(spot) && groups.get(fullKey(spot))?.pop();
+      if (like) pairs.set(spot, like);
+    }
     unclaimed = [...groups.values()].flat();
   }
-  return unmatched;
+  return pairs;
 }
 
-/** `{ fresh, newTailCount }`: the spots to add, and how many tails they bring. */
+/**
+ * `{ fresh, completions, otherNoteCount, newTailCount }`: the spots to add, the `{ id, typeCode,
+ * note }` of held spots that the file knows more about, and how many rows disagree on the note.
+ */
 export async function findFreshSpots(database, spots) {
   const tailKeys = new Set(spots.map(({ registration }) => tailKeyOf(registration)));
   const held = await database.getAllAsync(
-    `SELECT registration, tailKey, hex, typeCode, day, spottedAt, utcOffsetMin, note FROM spots
+    `SELECT id, registration, tailKey, hex, typeCode, day, spottedAt, utcOffsetMin, note FROM spots
      WHERE tailKey IN (SELECT value FROM json_each(?)) OR (tailKey IS NULL AND ?)`,
     [JSON.stringify([...tailKeys]), Number(tailKeys.has(null))],
   );
   tailKeys.delete(null);
   for (const { tailKey } of held) tailKeys.delete(tailKey);
-  return { fresh: withoutHeld(spots, held), newTailCount: tailKeys.size };
+  const pairs = pairWithHeld(spots, held);
+  const completions = [...pairs]
+    .filter(([row, like]) => (row.typeCode && !like.typeCode) || (row.note && !like.note))
+    .map(([row, { id, typeCode, note }]) => ({
+      id,
+      typeCode: typeCode ?? row.typeCode,
+      note: note || row.note,
+    }));
+  const disagrees = ([row, like]) => row.note && like.note && row.note !== like.note;
+  return {
+    fresh: spots.filter((spot) => !pairs.has(spot)),
+    completions,
+    otherNoteCount: [...pairs].filter(disagrees).length,
+    newTailCount: tailKeys.size,
+  };
 }
+
+export const completeSpots = (database, completions) =>
+  database.runAsync(
+    `UPDATE spots SET typeCode = value ->> 'typeCode', note = value ->> 'note'
+     FROM json_each(?) WHERE spots.id = value ->> 'id'`,
+    [JSON.stringify(completions)],
+  );
 
 /** Deletes the spots that came in by CSV and that a backup is about to bring in full. */
 export async function dropImportedCopies(database, restored) {
@@ -61,8 +88,7 @@ export async function dropImportedCopies(database, restored) {
   const heldIds = new Set(held.map(({ id }) => id));
   const imported = held.filter(({ id, source }) => source === "import" && !restoredIds.has(id));
   const arriving = restored.filter(({ id }) => !heldIds.has(id));
-  const kept = new Set(withoutHeld(imported, arriving, [EXACT_COPY]));
-  const copyIds = imported.filter((spot) => !kept.has(spot)).map(({ id }) => id);
+  const copyIds = [...pairWithHeld(imported, arriving, [EXACT_COPY]).keys()].map(({ id }) => id);
   await database.runAsync("DELETE FROM spots WHERE id IN (SELECT value FROM json_each(?))", [
     JSON.stringify(copyIds),
   ]);

@@ -11,12 +11,12 @@ export const tailKeyOf = (registration) => (registration && registrationKey(regi
 
 const wholeFeet = (altFt) => (Number.isFinite(altFt) ? Math.round(altFt) : null);
 
-const aircraftColumns = ({ hex, callsign, registration, typeCode, route }) => ({
+const aircraftColumns = ({ hex, callsign, registration, typeCode, airlineCode, route }) => ({
   hex: hex ?? null,
   callsign: callsign ?? null,
   registration: tailKeyOf(registration) && registration.toUpperCase(),
   typeCode: typeCode || null,
-  airlineCode: airlineCodeOf(callsign),
+  airlineCode: airlineCodeOf(callsign) ?? airlineCode ?? null,
   route: route ?? null,
 });
 

@@ -60,6 +60,7 @@ CREATE INDEX spotsByHex ON spots (hex, spottedAt) WHERE hex IS NOT NULL;
 CREATE INDEX spotsBySession ON spots (sessionId) WHERE sessionId IS NOT NULL;
 CREATE INDEX spotsByDetection ON spots (detectionId) WHERE detectionId IS NOT NULL;
 CREATE INDEX spotsByTail ON spots (tailKey, sortKey) WHERE tailKey IS NOT NULL;
+CREATE INDEX spotsByTailWithHyphen ON spots (tailKey, sortKey) WHERE instr(registration, '-');
 CREATE INDEX spotsByTailWithType ON spots (tailKey, sortKey) WHERE typeCode IS NOT NULL;
 CREATE INDEX spotsByTailWithAirline ON spots (tailKey, sortKey) WHERE airlineCode IS NOT NULL;
 
@@ -156,10 +157,10 @@ const ENTRY_TALLIES = [
 ];
 
 // Aircraft change owners and registrations are reissued, so a tail shows what it was last seen as.
-const latestOfTail = (column, index) => `coalesce((
+const latestOfTail = (column, index, condition = `${column} IS NOT NULL`) => `(
   SELECT ${column} FROM spots INDEXED BY ${index}
-  WHERE tailKey = first.tailKey AND ${column} IS NOT NULL
-  ORDER BY sortKey DESC, serial DESC LIMIT 1), '')`;
+  WHERE tailKey = first.tailKey AND ${condition}
+  ORDER BY sortKey DESC, serial DESC LIMIT 1)`;
 
 function lifeEntryTriggers(kind, keyColumn, labelTypeAndAirline) {
   const change = (row, step) => `
@@ -182,11 +183,11 @@ function lifeEntryTriggers(kind, keyColumn, labelTypeAndAirline) {
   return triggers(`${kind}Entry`, "spots", change, `${facts("old")} IS NOT ${facts("new")}`);
 }
 
-const TAIL_FACTS = [
-  latestOfTail("registration", "spotsByTail"),
-  latestOfTail("typeCode", "spotsByTailWithType"),
-  latestOfTail("airlineCode", "spotsByTailWithAirline"),
-].join(", ");
+const TAIL_FACTS = `
+  coalesce(${latestOfTail("registration", "spotsByTailWithHyphen", "instr(registration, '-')")},
+    ${latestOfTail("registration", "spotsByTail")}),
+  coalesce(${latestOfTail("typeCode", "spotsByTailWithType")}, ''),
+  coalesce(${latestOfTail("airlineCode", "spotsByTailWithAirline")}, '')`;
 
 // Any part of a registration is the start of one of its endings, so an index of them finds it.
 const endingsOf = (row) => `SELECT substr(${row}.key, value) AS ending, ${row}.key

@@ -60,12 +60,14 @@ export function createSessions(queue, clock) {
 
     active: () => queue.read(findActive),
 
-    /** Resolves to the finished session, or to null if it was not active. */
+    /** Resolves to the finished session, or to null if it was over by `endedAt` already. */
     finish: (id, { status, endedAt }) =>
       queue.write(async (database, touch) => {
         const [session = null] = await database.getAllAsync(
-          "UPDATE sessions SET status = ?, endedAt = ? WHERE id = ? AND status = 'active' RETURNING *",
-          [status, endedAt, id],
+          // An End tap can be read only after the launch that expired its session.
+          `UPDATE sessions SET status = ?, endedAt = max(startedAt, ?)
+           WHERE id = ? AND (status = 'active' OR (status = 'expired' AND ? < endsAt)) AND ? <= endsAt RETURNING *`,
+          [status, endedAt, id, endedAt, endedAt],
         );
         if (session) touch("sessions");
         return session;

@@ -1,6 +1,7 @@
 // What a typed, edited or imported spot may hold. The form, the import and the logbook share it.
 import * as valibot from "valibot";
 import { NOTE_LIMIT_CHARACTERS } from "../config.js";
+import { TYPE_CODE } from "../sky/identifiers.js";
 import { isAmbiguous, readDate, readTime } from "./dateText.js";
 import { LogbookError } from "./logbookError.js";
 import { localMoment, momentOn } from "./moments.js";
@@ -8,7 +9,6 @@ import { localMoment, momentOn } from "./moments.js";
 // Military serials hold more than letters and digits: 54+01, T.23-01.
 // Seven letters running are a word, and "G-XLEA A388" is two things.
 const REGISTRATION = /^(?=.{2,12}$)(?!.*([A-Z]{7}|\S{4} ))[A-Z0-9]+([-+./ ][A-Z0-9]+)*$/;
-export const TYPE_CODE = /^[A-Z0-9]{2,4}$/;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 const CONTROL_CHARACTERS = /[^\P{Cc}\n\t]/gu;
 

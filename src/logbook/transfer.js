@@ -2,7 +2,7 @@
 import { BACKUP_LIMIT_BYTES, BACKUP_TABLES, backupColumns, backupText } from "./backupFormat.js";
 import { inBatches, stepProgress } from "./batches.js";
 import { csvHeader, csvLines } from "./csvExport.js";
-import { dropImportedCopies, findFreshSpots } from "./heldSpots.js";
+import { completeSpots, dropImportedCopies, findFreshSpots } from "./heldSpots.js";
 import { readTypeCodes } from "./lifeEntries.js";
 import { LogbookError } from "./logbookError.js";
 import { detectionRow, insertRows, spotRow } from "./rows.js";
@@ -98,19 +98,22 @@ export function createTransfer(queue, clock) {
         return csvHeader() + (await textBatches(database, source, csvLines, onProgress)).join("");
       }),
 
-    /** What importing `readSpotFile`'s spots would add: `{ fresh, newTailCount, newTypeCount }`. */
+    /** What importing `readSpotFile`'s spots would do: `findFreshSpots`, and `newTypeCount`. */
     previewImport: (spots) =>
       queue.read(async (database) => {
-        const { fresh, newTailCount } = await findFreshSpots(database, spots);
-        const newTypes = new Set(fresh.map(({ typeCode }) => typeCode).filter(Boolean));
+        const found = await findFreshSpots(database, spots);
+        const newTypes = new Set(
+          [...found.fresh, ...found.completions].map(({ typeCode }) => typeCode).filter(Boolean),
+        );
         for (const code of await readTypeCodes(database)) newTypes.delete(code);
-        return { fresh, newTailCount, newTypeCount: newTypes.size };
+        return { ...found, newTypeCount: newTypes.size };
       }),
 
-    /** Adds the spots that are not held yet, and resolves to their number. */
+    /** Fills in held spots, adds those that are not held yet, and resolves to their number. */
     importSpots: (spots, onProgress) =>
       queue.write(async (database, touch) => {
-        const { fresh } = await findFreshSpots(database, spots);
+        const { fresh, completions } = await findFreshSpots(database, spots);
+        await inBatches(completions, (batch) => completeSpots(database, batch));
         const toRow = (spot) => spotRow({ ...spot, source: "import" });
         await inBatches(
           fresh,

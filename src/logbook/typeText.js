@@ -1,8 +1,12 @@
 // Turns what a log calls a type ("a388", "Airbus A320 (A320)", "Boeing 737-800") into its code.
-import { tidyCode, TYPE_CODE } from "./spotRules.js";
+import { TYPE_CODE } from "../sky/identifiers.js";
+import { tidyCode } from "./spotRules.js";
 
 const LONGEST_TYPE_CHARACTERS = 100;
 const IN_BRACKETS = /[([]([^()[\]]*)[)\]]/g;
+
+// "77W" and "Jet" are as short as a code, but a code starts with a letter and is no word.
+const UNLISTED_CODE = /^([A-Z]+|[A-Za-z].*\d.*)$/;
 
 const asCode = (text) => (TYPE_CODE.test(tidyCode(text)) ? tidyCode(text) : null);
 
@@ -15,7 +19,9 @@ function readingsOf(text) {
   return {
     codes: codesIn([outside, ...bracketed.filter((part) => part.length > 2)]),
     names: [text, outside],
-    unlistedCode: codesIn([outside, ...likelyCodes])[0],
+    unlistedCode: codesIn(
+      [outside, ...likelyCodes].filter((part) => UNLISTED_CODE.test(part.trim())),
+    )[0],
   };
 }
 

@@ -5,6 +5,7 @@ import { findAirlines, findAirports, findTypes } from "./search.js";
 import {
   findCountries,
   readAddressBlocks,
+  readAirlineCodes,
   readAirlines,
   readRoutes,
   readTypeCodes,
@@ -42,6 +43,7 @@ export function createReference(open) {
     routes: remembered(query(readRoutes)),
     countries: async (hexes) => findCountries(await addressBlocks(), hexes),
     typeCodesFor: remembered(query(readTypeCodes)),
+    airlineCodesFor: query(readAirlineCodes),
     surroundings: query(readSurroundings),
     airportsNear: query(readAirportsNear),
     searchAirports: query(findAirports),

@@ -31,18 +31,48 @@ export async function readAirlines(database, codes) {
 }
 
 /** A name as written, then by its series (737-8AS is a 737-800), then by its family (A320-214). */
-const typeKeysOf = (name) =>
-  [
+function typeKeysOf(written) {
+  // As a code B737 is the 737-700, but before a series its B only says Boeing.
+  const name = written
+    .replace(/\bB ?(7\d7)(?=[- ]\w)/i, "$1")
+    .replace(/(A3\d\d)-\d{3}NX?\b/i, "$1neo");
+  return [
     name,
     name.replace(/(\d{3}-\d)\w\w/, (_, series) => `${series}00`),
     name.replace(/-\d{3}\s*$/, ""),
   ].map(nameKey);
+}
 
 export async function readTypeCodes(database, names) {
   const sql = "SELECT * FROM type_names WHERE key IN (?)";
   const rows = await selectByKeys(database, sql, [...new Set(names.flatMap(typeKeysOf))]);
   const codes = new Map(rows.map(({ key, code }) => [key, code]));
   return mapFound(names, (name) => codes.get(typeKeysOf(name).find((key) => codes.has(key))));
+}
+
+/** By ICAO or IATA code, or by name. "Delta" and "Delta Airlines" are Delta Air Lines. */
+export async function readAirlineCodes(database, texts) {
+  if (texts.length === 0) return new Map();
+  const rows = await database.getAllAsync(
+    "SELECT code, iata, name, is_well_known FROM airlines ORDER BY prominence DESC",
+    [],
+  );
+  const shortKey = (name) => nameKey(name).replace(/air(lines?|ways)$/, "");
+  // Of airlines that share a key, the most prominent comes last, and so stays.
+  const keyed = (list, keyOf) => new Map(list.map((row) => [keyOf(row), row.code]));
+  const wellKnown = rows.filter((row) => row.is_well_known === 1);
+  const byShortName = keyed(wellKnown, ({ name }) => shortKey(name));
+  const byIata = keyed(wellKnown, ({ iata }) => iata);
+  const byName = keyed(rows, ({ name }) => nameKey(name));
+  const byCode = keyed(rows, ({ code }) => code);
+  return mapFound(
+    texts,
+    (text) =>
+      byShortName.get(shortKey(text)) ??
+      byCode.get(text.toUpperCase()) ??
+      byIata.get(text.toUpperCase()) ??
+      byName.get(nameKey(text)),
+  );
 }
 
 /** Routes are filed without the number's leading zeros: EZY0001 is EZY1, and EZY00AB is EZY0AB. */

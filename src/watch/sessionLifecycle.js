@@ -49,8 +49,7 @@ export function createSessionLifecycle({ clock, logbook }) {
 
     async stop() {
       await expireIfDue();
-      // A clock that was set back must not give a session a negative length.
-      if (session !== null) await finish("ended", Math.max(clock.now(), session.startedAt));
+      if (session !== null) await finish("ended", Math.min(clock.now(), session.endsAt));
     },
   };
 }

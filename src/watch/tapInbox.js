@@ -34,16 +34,10 @@ export const spotTicket = (sighting, isDemo) =>
 export const endTicket = (sessionId, isDemo) =>
   JSON.stringify({ action: "end", isDemo, sessionId });
 
-async function endSession(logbook, sessionId, tappedAt) {
-  const session = await logbook.sessions.active();
-  // The button of an earlier session must not end this one, and an overdue one expires instead.
-  if (session?.id !== sessionId || tappedAt >= session.endsAt) return;
-  const endedAt = Math.max(tappedAt, session.startedAt);
-  await logbook.sessions.finish(sessionId, { status: "ended", endedAt });
-}
-
 async function applyTap({ id, tappedAt, ticket }, { logbook, lockScreen }) {
-  if (ticket.action === "end") return endSession(logbook, ticket.sessionId, tappedAt);
+  if (ticket.action === "end") {
+    return logbook.sessions.finish(ticket.sessionId, { status: "ended", endedAt: tappedAt });
+  }
   const { outcome } = await logbook.spots.mark(ticket.sighting, {
     spottedAt: tappedAt,
     source: "liveActivity",

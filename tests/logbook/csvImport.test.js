@@ -1,12 +1,13 @@
 // Reading a spotter's CSV as people really save and type it.
 import fastCheck from "fast-check";
 import { openNodeReference } from "../../scripts/support/openReference.js";
-import { IMPORT_LIMIT_BYTES } from "../../src/config.js";
+import { FEED_CREDIT, IMPORT_LIMIT_BYTES } from "../../src/config.js";
+import { readBackupFile } from "../../src/logbook/backupFormat.js";
 import { readSpotFile } from "../../src/logbook/csvImport.js";
 import { IMPORT_LIMIT_ROWS } from "../../src/logbook/csvTable.js";
 import { LogbookError } from "../../src/logbook/logbookError.js";
 import { timeOfDay } from "../../src/logbook/moments.js";
-import { readCsv } from "./support.js";
+import { fileOf, openTestLogbook, readCsv } from "./support.js";
 
 const brief = ({ registration, typeCode, day, note }) => [registration, typeCode, day, note];
 
@@ -21,6 +22,7 @@ test.each([
   ["spaces", 'Reg, Type, Date, Note\n G-XLEA , A388, 14 Mar 2024, "Low, café"'],
   ["an unquoted note", "Reg,Type,Date,Note\nG-XLEA,A388,2024-03-14,Low, café"],
   ["Aircraft for the tail", "Aircraft;Type;Date;Note\nG-XLEA;A388;14MAR24;Low, café"],
+  ["numbered rows", "Serial;Aircraft;Type;Date;Note\n12;G-XLEA;A388;2024-03-14;Low, café"],
   ["a total", "Reg;Type;Date;Note\nG-XLEA;A388;2024-03-14;Low, café\nReg;Type;Date;Note\nTotal;1"],
 ])("reads the same spot from a file with %s", async (_, text) => {
   const { spots, rejected, omissions } = await readCsv(text);
@@ -36,6 +38,7 @@ test.each([
   ["2024-03-14T23:30:15.250-08:00", "2024-03-14", "23:30:15"],
   ["2024-03-14 00:05 UTC", "2024-03-14", "00:05:00"],
   ["14 Jun 2024 9:15 pm BST", "2024-06-14", "21:15:00"],
+  ["45365.5868", "2024-03-14", "14:05:00"],
   ["5/5/2024", "2024-05-05", null],
   ["n/a", null, null],
 ])("reads the date %s", async (text, day, time) => {
@@ -170,4 +173,53 @@ test("any text is read, asked about or refused in words", async () => {
     }),
     { numRuns: 500 },
   );
+});
+
+test("a date, a placeholder and a day to come make no tail", async () => {
+  const { spots, rejected } = await readCsv(
+    "Reg,Date\n14/03/2024,\nTBA,\nNO REG,\nN/K,\nG-XLEA,2031-03-14\n00-0171,",
+  );
+  expect(spots.map(({ registration }) => registration)).toEqual(["00-0171"]);
+  expect(rejected.map(({ row }) => row)).toEqual([2, 3, 4, 5, 6]);
+});
+
+test("a type is read as spotters abbreviate it, and a code that is not listed is named", async () => {
+  const codes = {
+    "B737-800": "B738",
+    "B737-300": "B733",
+    "B737-8AS": "B738",
+    B737: "B737",
+    "B747-400": "B744",
+    "B777-300ER": "B77W",
+    "B787-9": "B789",
+    "Airbus A320-251N": "A20N",
+    "A321-253NX": "A21N",
+    B747: "B747",
+    "77W": null,
+    Jet: null,
+  };
+  const rows = Object.keys(codes).map((text) => `G-XLEA,${text},`);
+  const text = ["Reg,Type,Data credit", ...rows, `G-XLEA,A380,${FEED_CREDIT}`].join("\n");
+  const { spots, unlistedTypes } = await readCsv(text, { reference: await openNodeReference() });
+  expect(spots.map(({ typeCode }) => typeCode)).toEqual([...Object.values(codes), "A380"]);
+  expect(unlistedTypes).toEqual(["B747"]);
+});
+
+test("an operator is read by name or code, and survives an export and a backup", async () => {
+  const operators = ["British Airways", "easyjet", "Delta", "KLM", "LH", "UAE", "Private", "?"];
+  const text = ["Reg,Operator", ...operators.map((name, index) => `N${index + 1}A,${name}`)].join(
+    "\n",
+  );
+  const { spots, omissions } = await readCsv(text, { reference: await openNodeReference() });
+  const codes = ["BAW", "EZY", "DAL", "KLM", "DLH", "UAE", null, null];
+  expect(spots.map(({ airlineCode }) => airlineCode)).toEqual(codes);
+  expect(omissions).toMatchObject([{ row: 8 }]);
+
+  const [{ logbook }, { logbook: restored }] = [await openTestLogbook(), await openTestLogbook()];
+  await logbook.transfer.importSpots(spots);
+  await restored.transfer.restoreBackup(
+    await readBackupFile(fileOf(await logbook.transfer.makeBackup())),
+  );
+  const again = await readCsv(await restored.transfer.exportCsv());
+  expect(again.spots.map(({ airlineCode }) => airlineCode)).toEqual(codes);
 });

@@ -61,7 +61,8 @@ function recount(spots, keyOf) {
   return groupBy([...spots].sort(oldestFirst), keyOf).map(([key, group]) => {
     const latest = (field) => group.findLast((spot) => spot[field])?.[field] ?? null;
     const entry = { key, count: group.length, firstSpotId: group[0].id, firstDay: group[0].day };
-    return { entry, latest };
+    const hyphenated = group.findLast((spot) => spot.registration?.includes("-"))?.registration;
+    return { entry, latest, hyphenated };
   });
 }
 
@@ -77,9 +78,9 @@ async function expectRecount(logbook, sort) {
   const spots = await readAll(logbook.spots.page, { limit: 3 });
   expect(spots).toEqual([...spots].sort(oldestFirst).reverse());
   const tails = recount(spots, (spot) => spot.registration?.replace("-", "") ?? null).map(
-    ({ entry, latest }) => ({
+    ({ entry, latest, hyphenated }) => ({
       ...entry,
-      label: latest("registration"),
+      label: hyphenated ?? latest("registration"),
       typeCode: latest("typeCode"),
       airlineCode: latest("airlineCode"),
     }),

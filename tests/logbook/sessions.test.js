@@ -110,3 +110,13 @@ test("airlines are followed once each, by a three-letter code", async () => {
   await expect(logbook.airlines.follow({ icao: "BA" })).rejects.toThrow(/three letters/);
   expect(await logbook.airlines.list()).toEqual([{ icao: "BAW", name: "British Airways" }]);
 });
+
+test("an End that was tapped in time corrects a session that has expired since", async () => {
+  const { logbook: book } = await openTestLogbook();
+  const { id, startedAt, endsAt } = await startSession(book);
+  await book.sessions.finish(id, { status: "expired", endedAt: endsAt });
+  expect(await book.sessions.finish(id, { status: "ended", endedAt: endsAt + 1 })).toBeNull();
+  const inTime = { status: "ended", endedAt: startedAt + 600_000 };
+  expect(await book.sessions.finish(id, inTime)).toMatchObject(inTime);
+  expect(await book.sessions.finish(id, { ...inTime, endedAt: startedAt })).toBeNull();
+});

@@ -47,6 +47,7 @@ const TYPES = [
 export const smallReference = {
   types: async (codes) =>
     new Map(TYPES.filter(({ code }) => codes.includes(code)).map((type) => [type.code, type])),
+  airlineCodesFor: async () => new Map(),
   typeCodesFor: async (names) =>
     new Map(TYPES.filter(({ name }) => names.includes(name)).map(({ name, code }) => [name, code])),
 };

@@ -72,6 +72,8 @@ describe("CSV", () => {
     const { spots } = await support.readCsv(text);
     expect(await logbook.transfer.previewImport(spots)).toEqual({
       fresh: spots,
+      completions: [],
+      otherNoteCount: 0,
       newTailCount: 1,
       newTypeCount: 2,
     });
@@ -80,6 +82,22 @@ describe("CSV", () => {
     await logbook.spots.edit(spot.id, { note: "Edited since", typeCode: "A320" });
     expect(await importCsv(logbook, text)).toBe(0);
     expect(await importCsv(logbook, `${text}GXLEA,A388,2024-03-14`)).toBe(1);
+  });
+
+  test("fills in the type and note that a held spot lacks, and overwrites neither", async () => {
+    await importCsv(logbook, "G-XLEA");
+    expect(await importCsv(logbook, "Reg,Type,Note\nG-XLEA,A388,First A380")).toBe(0);
+    expect(await logbook.life.counts()).toMatchObject({ tails: 1, types: 1, spots: 1 });
+
+    const { spots } = await support.readCsv("Reg,Type,Note\nG-XLEA,A320,Another");
+    expect(await logbook.transfer.previewImport(spots)).toMatchObject({
+      completions: [],
+      otherNoteCount: 1,
+    });
+    await logbook.transfer.importSpots(spots);
+    expect((await logbook.spots.page()).items).toMatchObject([
+      { typeCode: "A388", note: "First A380" },
+    ]);
   });
 
   test("does not let a bare list hide the date on which a tail was first seen", async () => {

@@ -2,7 +2,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
-import { aircraftLabel, countOf, formatCount, joinFacts } from "../../format.js";
+import { aircraftLabel, formatCount, joinFacts } from "../../format.js";
 import { useStyles } from "../../hooks/usePalette.js";
 import { spacing } from "../../theme.js";
 import { AppText } from "../kit/AppText.js";
@@ -10,10 +10,13 @@ import { CountStrip } from "../kit/Facts.js";
 import { GroupHeading, PageHeading } from "../kit/Headings.js";
 import { formatDay } from "../logbook/logWords.js";
 import { TransferStep } from "./TransferStep.js";
-import { previewNotes } from "./transferWords.js";
+import { addedPhrase, previewNotes } from "./transferWords.js";
 
 const section = (title, items, toLine) =>
   items.length === 0 ? [] : [{ heading: title, count: items.length }].concat(items.map(toLine));
+
+const additionsOf = ({ fresh, completions }) =>
+  addedPhrase({ spots: fresh.length, details: completions.length });
 
 const rowLine = (tone) => (problem) => ({ problem, tone });
 
@@ -53,7 +56,7 @@ const kindOf = ({ heading }) => (heading ? "heading" : "line");
 
 function PreviewSummary({ stage }) {
   const styles = useStyles(stylesFor);
-  const { file, fresh, rejected, newTailCount, newTypeCount } = stage;
+  const { file, rejected, newTailCount, newTypeCount } = stage;
   const counts = [
     { label: "New tails", value: newTailCount },
     { label: "New types", value: newTypeCount },
@@ -63,7 +66,7 @@ function PreviewSummary({ stage }) {
     <>
       <PageHeading
         label="Import"
-        title={fresh.length > 0 ? `${countOf(fresh.length, "spot")} to add` : "Nothing to add"}
+        title={additionsOf(stage) ? `${additionsOf(stage)} to add` : "Nothing to add"}
         explanation={file.name}
       />
       <CountStrip counts={counts} />
@@ -80,13 +83,13 @@ export function ImportPreview({ transfer }) {
   const styles = useStyles(stylesFor);
   const { stage, importSpots } = transfer;
   const lines = useMemo(() => linesOf(stage), [stage]);
-  const count = stage.fresh.length;
+  const additions = additionsOf(stage);
   return (
     <TransferStep
       isBare
       transfer={transfer}
-      action={count > 0 && { label: `Add ${countOf(count, "spot")}`, onPress: importSpots }}
-      leaveLabel={count > 0 ? "Cancel" : "Close"}
+      action={Boolean(additions) && { label: `Add ${additions}`, onPress: importSpots }}
+      leaveLabel={additions ? "Cancel" : "Close"}
     >
       <FlashList
         tabIndex={0}
