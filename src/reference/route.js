@@ -1,6 +1,7 @@
 // Which leg of a callsign's usual route an aircraft is flying. Routes go stale, so none may fit.
-import { FOOT_M, LEVEL_FLIGHT_FT_MIN } from "../config.js";
+import { FOOT_M } from "../config.js";
 import { groundDistanceKm, initialBearingDeg, wrapSigned } from "../sky/geometry.js";
+import { climbSign } from "../sky/motion.js";
 
 const DETOUR_KM = 150;
 const DETOUR_SHARE = 0.15;
@@ -9,13 +10,9 @@ const OFF_COURSE_DEG = 90;
 const TERMINAL_AREA_KM = 100;
 const ON_AIRPORT_KM = 8;
 const LOW_FT = 10_000;
+const HIGHEST_TURN_FT = 20_000;
 // Steeper than any airliner climbs or descends.
 const STEEPEST_FT_KM = 1000;
-
-function climbOf({ verticalRateFtMin }) {
-  const rate = verticalRateFtMin ?? 0;
-  return Math.abs(rate) < LEVEL_FLIGHT_FT_MIN ? 0 : Math.sign(rate);
-}
 
 const heightAboveFt = (airport, { altFt }) =>
   typeof altFt === "number" ? altFt - (airport.elevationM ?? 0) / FOOT_M : null;
@@ -45,7 +42,12 @@ function misfitOf({ origin, destination }, aircraft) {
     return null;
   }
 
-  const climb = climbOf(aircraft);
+  const climb = climbSign(aircraft);
+  // Only an aircraft low in the circuit, or in a hold, flies away from where it is going.
+  const nearEnd = flownKm < leftKm ? origin : destination;
+  const heightFt = heightAboveFt(nearEnd, aircraft) ?? 0;
+  const isClimbingAway = nearEnd === destination && climb > 0 && heightFt > LOW_FT;
+  if (offCourseDeg > OFF_COURSE_DEG && (heightFt > HIGHEST_TURN_FT || isClimbingAway)) return null;
   // Coming down low at the origin, far from the destination, is some other flight's arrival.
   const isLow = (heightAboveFt(origin, aircraft) ?? LOW_FT) < LOW_FT;
   if (climb < 0 && isLow && !isArriving && leftKm > 2 * TERMINAL_AREA_KM) return null;

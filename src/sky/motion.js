@@ -1,5 +1,5 @@
 // How an aircraft moves on from its last fix. Turns, speed changes and climbs fade with time.
-import { NAUTICAL_MILE_KM, SECOND_MS } from "../config.js";
+import { LEVEL_FLIGHT_FT_MIN, NAUTICAL_MILE_KM, SECOND_MS } from "../config.js";
 import {
   groundDistanceKm,
   initialBearingDeg,
@@ -129,3 +129,7 @@ export function velocityBetween(from, to) {
   const speedKt = Math.min(from.speedKt, groundDistanceKm(from, to) / spanS / KNOT_KM_S);
   return { trackDeg: initialBearingDeg(from, to), speedKt };
 }
+
+/** 1 in a climb, −1 in a descent, and 0 in level flight or with no rate known. */
+export const climbSign = ({ verticalRateFtMin }) =>
+  Math.abs(verticalRateFtMin ?? 0) < LEVEL_FLIGHT_FT_MIN ? 0 : Math.sign(verticalRateFtMin);

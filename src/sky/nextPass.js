@@ -1,7 +1,7 @@
 // Whether an aircraft is on its way into view, and how it will pass.
-import { FOOT_M, LEVEL_FLIGHT_FT_MIN, NEXT_PASS_CONE_DEG, NEXT_PASS_HORIZON_S } from "../config.js";
-import { initialBearingDeg, RADIANS, wrapBearing, wrapSigned } from "./geometry.js";
-import { fadedS, KNOT_KM_S } from "./motion.js";
+import { FOOT_M, NEXT_PASS_CONE_DEG, NEXT_PASS_HORIZON_S } from "../config.js";
+import { initialBearingDeg, RADIANS, wrapSigned } from "./geometry.js";
+import { climbSign, fadedS, KNOT_KM_S } from "./motion.js";
 import { elevationOf, slantOf, upKmAfter } from "./sightLine.js";
 import { isInView } from "./watchable.js";
 
@@ -17,13 +17,11 @@ const STEADY_TURN_DEG_S = 0.5;
 const TRUSTED_AT_GROUND_S = 60;
 const TRUSTED_PER_SQUARE_KM_S = 10;
 
-/** How far ahead a course holds: briefly near the ground, where aircraft turn for their runways. */
-function trustedS({ verticalRateFtMin }, upKm, abeamKm) {
-  const isLevel = Math.abs(verticalRateFtMin ?? 0) < LEVEL_FLIGHT_FT_MIN;
-  // Level and aimed overhead, it comes into view even if it strays.
-  if (isLevel && abeamKm < upKm) return Infinity;
-  return TRUSTED_AT_GROUND_S + TRUSTED_PER_SQUARE_KM_S * upKm * upKm;
-}
+/** How far ahead a course holds: if it climbs or sinks near the ground, only until the next turn. */
+const trustedS = (aircraft, upKm) =>
+  climbSign(aircraft) === 0
+    ? Infinity
+    : TRUSTED_AT_GROUND_S + TRUSTED_PER_SQUARE_KM_S * upKm * upKm;
 
 /** A quick test that spares most of the sky the full forecast. */
 export function mayBeInbound({ fix, rangeKm }, site) {
@@ -65,18 +63,16 @@ export function forecastPass(track, aircraft, site, settings, mustBeSure) {
   if (inViewS === null) return null;
   const isSure = () =>
     Math.abs(track.motion.turnDegS) <= STEADY_TURN_DEG_S &&
-    inViewS <= trustedS(aircraft, nowUpKm, abeamKm) &&
+    inViewS <= trustedS(aircraft, nowUpKm) &&
     firstMoment((seconds) => isInViewIn(seconds, USUAL_DESCENT_KM_S), etaS) !== null;
   if (mustBeSure && !isSure()) return null;
   const upKm = upKmIn(etaS);
-  const sideDeg = aircraft.bearingDeg + offDeg + (offDeg > 0 ? -90 : 90);
   return {
     aircraft,
     etaS,
     inViewS,
     closestKm: slantOf(abeamKm, upKm),
     closestElevationDeg: elevationOf(abeamKm, upKm),
-    closestBearingDeg: wrapBearing(sideDeg),
   };
 }
 

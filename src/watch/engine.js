@@ -156,7 +156,10 @@ export function createEngine(parts) {
     const isInSession = sessions.active() !== null;
     await poller.poll(
       { home: observer.home(), radiusKm: settings.radiusKm, background, isInSession },
-      (answer) => (askedFrom === placeCount ? sky.absorb(answer) : null),
+      (answer) => {
+        if (askedFrom === placeCount) sky.absorb(answer);
+        return askedFrom === placeCount;
+      },
     );
     if (askedFrom !== placeCount) await pollIfDue(background);
   }
@@ -239,6 +242,9 @@ export function createEngine(parts) {
     },
 
     setSettings(next) {
+      // An aircraft that a setting puts out of view has not passed.
+      if (next.radiusKm !== settings.radiusKm || next.atRunway !== settings.atRunway)
+        sky.releasePasses();
       settings = next;
       refresh();
     },

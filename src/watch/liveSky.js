@@ -74,6 +74,7 @@ export function createLiveSky({ steady, observer, getSettings }) {
     /** The tracks that are on show somewhere, and so need their names. */
     onShow: () => [...inRadius, ...justPassed.tracks(), ...(nextTrack ? [nextTrack] : [])],
     trackOf,
+    releasePasses: justPassed.release,
 
     /** Forgets what was concluded from a height of the observer that has proved wrong. */
     judgeAfresh() {
@@ -84,13 +85,11 @@ export function createLiveSky({ steady, observer, getSettings }) {
       inbound.judge(tracks.all(), describerAt(steady.now()), observer.site(), getSettings());
     },
 
-    /** Gives the count of new fixes. */
     absorb(answer) {
       const { moved, nearbyFixes } = tracks.absorb(answer, observer.site());
       observer.guessGround(nearbyFixes);
       inbound.judge(moved, describerAt(answer.receivedAt), observer.site(), getSettings());
       if (moved.length > 0 || answer.fixes.length === 0) lastKnownHex = null;
-      return moved.length;
     },
 
     picture(now, { status, isFailing }) {

@@ -19,6 +19,12 @@ const RULES = {
   airline: ({ callsign }, { followed }) => followed.has(airlineCodeOf(callsign)),
 };
 
+// Faster than anything taxis.
+const FLYING_KT = 80;
+
+const isAirborne = ({ heightM, fix }) =>
+  heightM !== null || (!fix.isOnGround && fix.speedKt >= FLYING_KT);
+
 const keyOf = ({ hex, reason }) => `${hex} ${reason}`;
 
 export function createNudger({ steady, logbook, sky, observer, lookUps, onProblem }) {
@@ -50,8 +56,7 @@ export function createNudger({ steady, logbook, sky, observer, lookUps, onProble
     const due = [];
     for (const track of sky.inRadius()) {
       const aircraft = track.shown;
-      if (track.heightM === null || !isCurrent(aircraft.ageS) || isAwaitingIdentity(track))
-        continue;
+      if (!isAirborne(track) || !isCurrent(aircraft.ageS) || isAwaitingIdentity(track)) continue;
       for (const reason of reasons) {
         if (RULES[reason](aircraft, context)) due.push({ hex: aircraft.hex, reason });
       }

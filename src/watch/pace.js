@@ -3,6 +3,7 @@ import {
   BACK_OFF_STEPS_MS,
   BACKGROUND_POLL_MS,
   FOREGROUND_POLL_MS,
+  MINUTE_MS,
   OFFLINE_AFTER_MS,
   POSITION_LIFETIME_S,
   RATE_LIMIT_CAUTION_MS,
@@ -14,6 +15,7 @@ import {
 const WIDE_EVERY_MS = 30 * SECOND_MS;
 // A next pass needs two wide answers, so the second comes early.
 const SECOND_WIDE_AFTER_MS = 10 * SECOND_MS;
+const WIDE_AFTER_FAILURE_MS = 2 * MINUTE_MS;
 // Background wake-ups come at the polling pace, and one that is a little early must still count.
 const EARLY_WAKE_MS = 500;
 
@@ -64,17 +66,18 @@ export function createPace() {
       countFrom = now;
     },
 
-    /** An answer with no news needs no back-off, but does not keep the sky fresh. */
-    answered({ askedAt, now, isWide, hasNews }) {
-      if (hasNews) lastSuccessAt = now;
+    answered({ askedAt, now, isWide }) {
+      lastSuccessAt = now;
       if (wasRateLimited) cautiousUntil = now + RATE_LIMIT_CAUTION_MS;
       if (isWide) wideDueAt = askedAt + (wideDueAt === null ? SECOND_WIDE_AFTER_MS : WIDE_EVERY_MS);
       wasRateLimited = false;
       failures = 0;
     },
 
-    failed(now, isRateLimit) {
+    failed({ now, isWide, isRateLimit }) {
       failures++;
+      // A slow link may carry the small answer though not the large one.
+      if (isWide) wideDueAt = now + WIDE_AFTER_FAILURE_MS;
       countFrom = now;
       wasRateLimited ||= isRateLimit;
     },

@@ -4,7 +4,6 @@ import { readRecords } from "../feed/records.js";
 import { queryRadiusNm } from "../sky/rounding.js";
 import { createAnswerDating } from "./clocks.js";
 
-const REPEATING = "The feed is repeating an old answer.";
 const NO_DIAGNOSTICS = {
   lastFetchAt: null,
   latencyMs: null,
@@ -17,6 +16,7 @@ const NO_DIAGNOSTICS = {
   longestGapMs: 0,
   skippedRecords: 0,
   lastProblem: null,
+  isFeedStuck: false,
 };
 
 const wordsOf = (error) => error?.message || String(error);
@@ -38,22 +38,24 @@ export function createPoller({ steady, source, pace }) {
     lastAsk = { askedAt, isInSession };
   }
 
-  async function ask(request, askedAt) {
+  async function ask(request, askedAt, isWide) {
     try {
       const { ac, now, bytes } = await source.fetchNear(request.lat, request.lon, request.radiusNm);
       const receivedAt = steady.now();
       const { fixes, leftOut } = readRecords(ac);
+      const { madeAt, isStuck } = dateAnswer(now, receivedAt);
       note({
+        isFeedStuck: isStuck && fixes.length > 0,
         lastFetchAt: receivedAt - steady.shiftMs(),
         latencyMs: receivedAt - askedAt,
         bytesReceived: diagnostics.bytesReceived + (bytes ?? 0),
         skippedRecords:
           diagnostics.skippedRecords + leftOut.filter(({ rule }) => rule === "malformed").length,
       });
-      return { fixes, leftOut, receivedAt, madeAt: dateAnswer(now, receivedAt) };
+      return { fixes, leftOut, receivedAt, madeAt };
     } catch (error) {
       const failedAt = steady.now();
-      pace.failed(failedAt, Boolean(error?.isRateLimit));
+      pace.failed({ now: failedAt, isWide, isRateLimit: Boolean(error?.isRateLimit) });
       note({
         errorCount: diagnostics.errorCount + 1,
         lastError: wordsOf(error),
@@ -67,7 +69,7 @@ export function createPoller({ steady, source, pace }) {
     diagnostics: () => diagnostics,
     noteProblem: (error) => note({ lastProblem: wordsOf(error) }),
 
-    /** `absorb(answer)` gives the count of new fixes, or null if the answer is no longer wanted. */
+    /** `absorb(answer)` says whether the answer was still wanted. */
     async poll({ home, radiusKm, background, isInSession }, absorb) {
       const askedAt = steady.now();
       const isWide = !background && pace.isWideDue(askedAt);
@@ -76,15 +78,9 @@ export function createPoller({ steady, source, pace }) {
       noteGap(askedAt, isInSession);
       pace.asked(askedAt);
 
-      const answer = await ask(request, askedAt);
-      const newFixCount = answer === null ? null : absorb(answer);
-      if (newFixCount !== null) {
-        const { fixes, madeAt, receivedAt } = answer;
-        const hasNews = madeAt === receivedAt || newFixCount > 0 || fixes.length === 0;
-        pace.answered({ askedAt, now: receivedAt, isWide, hasNews });
-        if (!hasNews && pace.health(receivedAt).status !== "fresh")
-          note({ lastProblem: REPEATING });
-      }
+      const answer = await ask(request, askedAt, isWide);
+      if (answer !== null && absorb(answer))
+        pace.answered({ askedAt, now: answer.receivedAt, isWide });
       note({ paceMs: pace.intervalMs(steady.now(), background) });
     },
 

@@ -62,3 +62,10 @@ test("an aircraft with only a position, or parked at a route's end, gets its leg
   expect(legOf([LHR, JFK, ORD], { ...cruising(JFK, ORD, 0.5), ...unknown })).toBe("JFK-ORD");
   expect(legOf([LHR, JFK], { ...JFK, ...unknown, altFt: "ground" })).toBe("LHR-JFK");
 });
+
+test("near either end, a high aircraft flying the wrong way is not on the route", () => {
+  const eastbound = { trackDeg: 90, altFt: 35_000, verticalRateFtMin: 0 };
+  expect(legOf([LHR, JFK], { ...pointAt(LHR, 270, 89), ...eastbound })).toBeNull();
+  const departing = { trackDeg: 60, altFt: 17_000, verticalRateFtMin: 2000 };
+  expect(legOf([LHR, JFK], { ...pointAt(JFK, 65, 70), ...departing })).toBeNull();
+});

@@ -1,5 +1,6 @@
 // What is asked of the feed and when, and what its failures do to the sky.
 import { HOUR_MS } from "../../src/config.js";
+import { defaultSettings } from "../../src/settings.js";
 import { createEngineRig, START_TIME } from "../support/engineRig.js";
 import { OBSERVER, recordAt } from "../support/feedRecords.js";
 import { flight, gate, hexesOf, skyOf } from "./support.js";
@@ -171,15 +172,29 @@ describe("clocks", () => {
     expect(snapshot.aircraft).toMatchObject([{ ageS: 0, updatedAt: rig.clock.now() }]);
   });
 
-  test("a repeated answer neither drags aircraft back nor keeps the sky fresh", async () => {
+  test("a repeated answer is a success, drags no aircraft back, and is pointed out if it lasts", async () => {
     const rig = await started({ sky: { ac: [crossing(0)], now: START_TIME } });
     const longitudes = [];
-    const snapshot = await rig.run(70, {
-      each: ({ aircraft }) => longitudes.push(aircraft[0].lon),
-    });
+    const early = await rig.run(30, { each: ({ aircraft }) => longitudes.push(aircraft[0].lon) });
     expect(longitudes).toEqual([...longitudes].sort((first, second) => first - second));
-    expect(snapshot).toMatchObject({ status: "stale", isFrozen: true, isFailing: false });
-    expect(snapshot.diagnostics.lastProblem).toMatch(/repeating/);
+    expect(early.diagnostics.isFeedStuck).toBe(false);
+
+    expect(await rig.run(120)).toMatchObject({
+      status: "fresh",
+      aircraft: [{ watchable: true }],
+      diagnostics: { isFeedStuck: true, errorCount: 0 },
+    });
+    rig.sky = { ac: [crossing(150)], now: rig.clock.now() };
+    expect((await rig.run(5)).diagnostics.isFeedStuck).toBe(false);
+  });
+
+  test("a link too slow for the wide answer still shows the sky", async () => {
+    const fetchNear = async (_lat, _lon, radiusNm) => {
+      if (radiusNm > 50) throw new Error("Too slow");
+      return { ac: [recordAt()], now: null, bytes: 500 };
+    };
+    const rig = await started({ source: { fetchNear } });
+    expect(await rig.run(60)).toMatchObject({ status: "fresh", aircraft: [{ watchable: true }] });
   });
 
   test("the sky recovers when the feed's own clock is set back", async () => {
@@ -187,4 +202,11 @@ describe("clocks", () => {
     const rig = await started({ sky: (second) => ({ ac: [crossing(second)], now: now(second) }) });
     expect(await rig.run(10)).toMatchObject({ status: "fresh", aircraft: [{ ageS: 0 }] });
   });
+});
+
+test("a smaller radius does not count the aircraft that it leaves out as passed", async () => {
+  const rig = await createEngineRig({ sky: [recordAt({ groundKm: 12, heightM: 5000 })] });
+  expect((await rig.run(6)).tracked).not.toBeNull();
+  rig.engine.setSettings({ ...defaultSettings, radiusKm: 5 });
+  expect(await rig.run(6)).toMatchObject({ aircraft: [], justPassed: [] });
 });

@@ -222,3 +222,12 @@ test("a failing lock screen or listener shows in the diagnostics, and the step g
   });
   expect((await rig.run(5)).aircraft).toMatchObject([{ ageS: 0 }]);
 });
+
+test("an emergency at flying speed nudges although it reports no altitude", async () => {
+  const mayday = { squawk: "7700", alt_baro: undefined };
+  const sky = [recordAt({ ...mayday, gs: 250 }), recordAt({ ...mayday, hex: "400002", gs: 10 })];
+  const rig = await createEngineRig({ sky });
+  await rig.engine.startSession();
+  await rig.run(6);
+  expect(rig.nudges).toMatchObject([{ hex: "4ca7b5", reason: "emergency" }]);
+});
