@@ -11,7 +11,8 @@ export function useAircraft(hex) {
   const [last, setLast] = useState(null);
   if (live && live !== last) setLast(live);
 
-  const passed = sky.justPassed.find((pass) => pass.aircraft.hex === hex)?.aircraft;
+  const pass = sky.justPassed.find(({ aircraft }) => aircraft.hex === hex);
+  const passed = pass?.aircraft;
   const known = live ?? (last?.hex === hex ? last : null) ?? passed ?? null;
   if (!live && passed && last?.hex !== hex) setLast(passed);
 
@@ -23,5 +24,8 @@ export function useAircraft(hex) {
     { enabled: Boolean(known && !live) },
   );
   const aircraft = known && !live && history ? { ...known, history } : known;
-  return { aircraft, isGone: !live, sky };
+  // Once it is out of view, what the spotter saw and logs is its pass.
+  const isPast = pass && !live?.watchable;
+  const sighted = isPast ? { ...passed, history: aircraft.history } : aircraft;
+  return { aircraft, sighted, pass: isPast ? pass : null, isGone: !live, sky };
 }

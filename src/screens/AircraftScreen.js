@@ -17,6 +17,7 @@ import {
   formatAltitude,
   formatCount,
   formatDistance,
+  formatSpan,
   joinFacts,
   lookSentence,
   routeCities,
@@ -41,6 +42,9 @@ const seenBeforeTags = ({ history }) =>
       label: `${kind} seen before · ${formatCount(count)}×`,
       tone: "positive",
     }));
+
+const passSentence = ({ aircraft, passedAt }, time, units) =>
+  `It passed ${formatDistance(aircraft.distanceKm, units)} away, ${formatSpan(time - passedAt)} ago. Mark Spotted logs that pass.`;
 
 function WhereToLook({ aircraft, units, isLive }) {
   const { engine } = useWorld();
@@ -68,7 +72,7 @@ function WhereToLook({ aircraft, units, isLive }) {
 }
 
 export function AircraftScreen({ route }) {
-  const { aircraft, isGone, sky } = useAircraft(route.params.hex);
+  const { aircraft, sighted, pass, isGone, sky } = useAircraft(route.params.hex);
   const { units } = useSettings();
   const { isDemo } = useWorld();
 
@@ -93,7 +97,7 @@ export function AircraftScreen({ route }) {
   return (
     <Page
       hasBack
-      footer={<SpotActions kind="filled" aircraft={aircraft} time={sky.time} canPoint={isLive} />}
+      footer={<SpotActions kind="filled" aircraft={sighted} time={sky.time} canPoint={isLive} />}
     >
       <PageHeading
         variant="statement"
@@ -112,6 +116,7 @@ export function AircraftScreen({ route }) {
         </AppText>
         <TagGroup tags={[...tagsOf(aircraft), ...seenBeforeTags(aircraft)]} />
         {!isLive && <Caution message={isGone ? GONE : FROZEN} />}
+        {pass && <Caution icon="time-outline" message={passSentence(pass, sky.time, units)} />}
         <WhereToLook aircraft={aircraft} units={units} isLive={isLive} />
         {identity?.airlineCode && (
           <FollowAirlineButton icao={identity.airlineCode} name={identity.airlineName} />

@@ -12,6 +12,7 @@ import { MessageStack } from "../components/shell/MessageStack.js";
 import { TabBar } from "../components/shell/TabBar.js";
 import { APP_NAME } from "../config.js";
 import { onNudgeOpened } from "../device/notifications";
+import { toastStore } from "../hooks/prompts.js";
 import { useExpiryNotice } from "../hooks/useExpiryNotice.js";
 import { usePalette } from "../hooks/usePalette.js";
 import { useSettings, useWorld } from "../hooks/useRuntime.js";
@@ -84,6 +85,8 @@ function ScreenStack({ isOnboarding }) {
 export function AppNavigator() {
   const { id, isDemo } = useWorld();
   const isOnboarding = !useSettings().isOnboarded && !isDemo;
+  // An Undo would reach for a logbook that has been closed.
+  useEffect(() => () => toastStore.set(null), [id]);
   // No screen outlives the sky and logbook that it was opened on.
   return <ScreenStack key={`${id} ${isOnboarding}`} isOnboarding={isOnboarding} />;
 }

@@ -31,12 +31,12 @@ export function FinderScreen({ navigation, route }) {
   const { hex } = route.params;
   const { isDemo } = useWorld();
   const { units } = useSettings();
-  const { aircraft, isGone, sky } = useAircraft(hex);
+  const { aircraft, sighted, isGone, sky } = useAircraft(hex);
   const obstacle = reasonNotToAim({ aircraft, isGone, sky });
   const { sensors, guidance } = usePointing(obstacle ? null : hex);
   const isAiming = !obstacle && guidance !== null;
   const distance = !isGone && estimated(aircraft, formatDistance(aircraft.distanceKm, units));
-  const footer = aircraft && <SpotButton kind="filled" aircraft={aircraft} time={sky.time} />;
+  const footer = aircraft && <SpotButton kind="filled" aircraft={sighted} time={sky.time} />;
 
   return (
     <Page isBare footer={footer}>

@@ -12,6 +12,7 @@ import { attempt } from "../hooks/prompts.js";
 import { useChangeSettings } from "../hooks/useChangeSettings.js";
 import { useClearAllData } from "../hooks/useClearAllData.js";
 import { usePlace, useRuntime, useSettings, useWorld } from "../hooks/useRuntime.js";
+import { useSky } from "../hooks/useSky.js";
 import { PRIVACY_NOTE } from "../privacyNote.js";
 
 function locationPhrase({ mode, problem }, manualName) {
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }) {
   const place = usePlace();
   const { startDemo } = useRuntime();
   const { isDemo } = useWorld();
+  const isInSession = useSky(({ session }) => session !== null);
 
   return (
     <Page hasBack>
@@ -74,7 +76,7 @@ export function SettingsScreen({ navigation }) {
           detail={FEED_CREDIT}
           onPress={() => navigation.navigate("Credits")}
         />
-        {!isDemo && (
+        {!isDemo && !isInSession && (
           <LinkRow
             icon="play-outline"
             title="Try a demo sky"

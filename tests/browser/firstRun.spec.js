@@ -50,6 +50,7 @@ test("the demo needs no feed or permission, is labelled, and keeps nothing", asy
   expect(standIn.requests).toEqual([]);
 
   await button(page, "Leave demo").click();
+  await expect(button(page, "Undo")).toBeHidden();
   await button(page, "Try a demo sky").click();
   await tab(page, "Life List").click();
   await expect(page.getByRole("group", { name: "Tails: 0" })).toBeVisible();

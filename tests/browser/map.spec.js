@@ -126,6 +126,23 @@ test("buttons, a double tap, the wheel and a pinch all zoom", async ({ app, page
   await expect.poll(zoom).toBeGreaterThan(1.8);
 });
 
+test("a pinch zooms on the place between the fingers", async ({ app, page, standIn }) => {
+  const map = await openMap({ app, page, standIn });
+  const marker = map.marker("4ca7b5");
+  const { x, y } = await map.middleOf(marker);
+  await map.drag(
+    ...[-1, 1].map((side) => [
+      { x: x + side * 30, y },
+      { x: x + side * 90, y },
+    ]),
+  );
+  await map.rest();
+  await app.advance(6);
+  await expect(map.control("Recentre")).toBeVisible();
+  const after = await map.middleOf(marker);
+  expect(Math.hypot(after.x - x, after.y - y)).toBeLessThan(20);
+});
+
 test("the map keeps its place behind the List and behind Detail", async ({
   app,
   page,

@@ -49,6 +49,11 @@ test("beside the runway at JFK, the setting brings the short final into view", a
   await radio(page, "Board").click();
   await expect(page.locator("[data-testid^=board-]").first()).toBeVisible();
   await photograph(page, "4 board");
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, 500);
+  await expect(page.getByTestId("next-pass").last()).not.toBeInViewport();
+  await expect(button(page, "Sort by Alt").last()).toBeInViewport();
+  await photograph(page, "5 board scrolled");
 });
 
 test("two hours at Monterey outlast an outage, and end in a recap", async ({

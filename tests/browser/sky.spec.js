@@ -1,6 +1,6 @@
 import { pointAt } from "../../src/sky/geometry.js";
 import { circlingTraffic } from "../support/circlingTraffic.js";
-import { button } from "./support/controls.js";
+import { button, tab } from "./support/controls.js";
 import { flying } from "./support/flying.js";
 import { expect, OBSERVER, recordAt, test } from "./support/harness.js";
 
@@ -195,8 +195,14 @@ test("an inbound aircraft is previewed, moves between polls, and is kept once pa
 
   await app.advance(50);
   await expect(page.getByRole("heading", { name: "Just passed" })).toBeVisible();
-  await button(page, "Mark RYR123 spotted").click();
-  await expect(page.getByRole("status")).toContainText("Spotted RYR123");
+  await expect(button(page, "Mark RYR123 spotted")).toBeVisible();
+  await app.advance(40);
+  await button(page, /^Closest 1 min ago/).click();
+  await expect(page.getByText(/^It passed 1\.5 km away/)).toBeVisible();
+  await button(page, "Mark Spotted").click();
+  await button(page, "Back").click();
+  await tab(page, "Logbook").click();
+  await expect(button(page, /^EI-DCL/)).toContainText("1.5 km");
 });
 
 test("the Board sorts on a tap, and shares its filters with the List", async ({

@@ -43,7 +43,7 @@ export const GrowthChart = memo(function GrowthChart({ field }) {
       style={styles.chart}
     >
       <AppText variant="note" tone="secondaryText" style={styles.caption}>
-        {`From ${first.total} to ${last.total} ${field}`}
+        {`Your ${field} over time`}
       </AppText>
       <Svg width={width} height={HEIGHT_PT} aria-hidden>
         <G transform={`translate(0 ${LINE_PT})`}>

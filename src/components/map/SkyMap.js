@@ -34,6 +34,8 @@ export function SkyMap(props) {
   const drawnMoment = useDeferredValue(moment);
   const { featured } = moment;
 
+  const cautionsBox = cautions && <View style={styles.cautions}>{cautions}</View>;
+
   function measure({ nativeEvent: { layout } }) {
     // A screen that is covered in a browser has no size, and the map should keep its own.
     if (layout.width === 0 || layout.height === 0) return;
@@ -65,8 +67,12 @@ export function SkyMap(props) {
           )}
         </View>
       )}
-      <ScrollView style={sky.home && styles.dock} alwaysBounceVertical={false}>
-        {cautions && <View style={styles.cautions}>{cautions}</View>}
+      <ScrollView
+        style={sky.home && [styles.dock, notice && styles.tallDock]}
+        alwaysBounceVertical={false}
+      >
+        {notice && cautionsBox}
+        {notice && <View style={styles.notice}>{notice}</View>}
         {featured && (
           <MapCard
             aircraft={featured}
@@ -77,7 +83,7 @@ export function SkyMap(props) {
             onOpen={onOpen}
           />
         )}
-        {notice && <View style={styles.notice}>{notice}</View>}
+        {!notice && cautionsBox}
         {!featured && !notice && <MapHint />}
       </ScrollView>
     </View>
@@ -91,7 +97,8 @@ const stylesFor = (palette) => ({
     overflow: "hidden",
     backgroundColor: palette.card,
   },
-  dock: { flexGrow: 0, maxHeight: "55%", borderTopWidth: 1, borderColor: palette.hairline },
-  cautions: { paddingHorizontal: spacing.gutter, paddingTop: spacing.tight },
+  dock: { flexGrow: 0, maxHeight: "42%", borderTopWidth: 1, borderColor: palette.hairline },
+  tallDock: { maxHeight: "55%" },
+  cautions: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.hair },
   notice: { paddingHorizontal: spacing.gutter, marginVertical: -spacing.hair },
 });

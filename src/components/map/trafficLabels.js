@@ -1,6 +1,7 @@
 // Which aircraft get a label, what it says, and where it stands.
 import { aircraftLabel, emergencyLabel, formatAltitude, joinFacts } from "../../format.js";
 import { isOnScreen } from "../../sky/mapCamera.js";
+import { RADIANS } from "../../sky/geometry.js";
 import { spacing } from "../../theme.js";
 import { estimated } from "../sky/aircraftWords.js";
 import { BESIDE, boxAround, createLettering, overlaps } from "./lettering.js";
@@ -12,6 +13,7 @@ import {
 } from "./markerShapes.js";
 
 // Beyond these the chart turns into a page of text.
+const AHEAD_COSINE = 0.8;
 const MOST_LABELS = 14;
 const MOST_LABELS_TRIED = 40;
 // With this much of the view to each marker, a label also gives the altitude.
@@ -40,6 +42,12 @@ const labelRank = ({ isSelected, isPinned, look }) =>
 
 const isClearOf = (boxes) => (label) => !boxes.some((box) => overlaps(box, label.box));
 const boxesOf = (labels) => labels.map(({ box }) => box);
+
+/** The sides that leave the path ahead of an aircraft in sight. */
+function clearOfPath({ turnDeg }) {
+  const turn = turnDeg * RADIANS;
+  return BESIDE.filter(({ x, y }) => x * Math.sin(turn) - y * Math.cos(turn) < AHEAD_COSINE);
+}
 
 /** The chart's words give way to markers: an airport's code steps aside, and the rest go. */
 function clearChartLabels({ view, labels, obstacles, textScale }, markerBoxes) {
@@ -78,11 +86,12 @@ export function letterTraffic(chart, { marks, clusters, units, previous }) {
     if (lettering.labels.length >= MOST_LABELS && !mark.isPinned) break;
     const lines = linesOf(mark, units);
     const lastSide = previous?.labels.find(({ key }) => key === mark.key)?.side;
+    const sides = mark.isPinned ? clearOfPath(mark) : BESIDE;
     const wish = {
       key: mark.key,
       at: mark,
       clearPt: reachOf(mark) + LABEL_GAP_PT,
-      sides: lastSide ? [lastSide, ...BESIDE] : BESIDE,
+      sides: sides.includes(lastSide) ? [lastSide, ...sides] : sides,
       paddingPt: mark.isSelected ? spacing.hair : 0,
       isFramed: mark.isSelected,
       mustShow: mark.isPinned,

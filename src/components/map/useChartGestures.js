@@ -1,6 +1,7 @@
 // Pan, pinch, tap and wheel for our own map. They move a live camera on the UI thread, and the
 // drawing follows it as a picture until the map is drawn again.
 import { useEffect, useMemo } from "react";
+import { Platform } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -28,7 +29,7 @@ function hasDrifted(live, drawn) {
   return zoom > REDRAW_AFTER_ZOOM || shiftPt > OVERSCAN_PT / 2;
 }
 
-function createGesture({ live, reported, limits, width, height, settle, flyTo, onTap }) {
+function createGesture({ live, reported, corner, limits, width, height, settle, flyTo, onTap }) {
   function fromMiddle(x, y) {
     "worklet";
     return { x: x - width / 2, y: y - height / 2 };
@@ -61,12 +62,20 @@ function createGesture({ live, reported, limits, width, height, settle, flyTo, o
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
       "worklet";
-      follow(zoomCamera(live.get(), scaleChange, fromMiddle(focalX, focalY), limits));
+      const focus = fromMiddle(focalX - corner.get().x, focalY - corner.get().y);
+      follow(zoomCamera(live.get(), scaleChange, focus, limits));
     })
     .onEnd(() => {
       "worklet";
       report(live.get());
     });
+  // A browser gives a pinch's focus on the page, where a phone gives it in the view.
+  if (Platform.OS === "web") {
+    pinch.onTouchesDown(({ allTouches: [{ x, y, absoluteX, absoluteY }] }) => {
+      "worklet";
+      corner.set({ x: absoluteX - x, y: absoluteY - y });
+    });
+  }
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_GAP_MS)
@@ -90,6 +99,7 @@ export function useChartGestures({ lens, surface, isShown, onTap }) {
   const { width, height } = lens.view;
   const live = useSharedValue(camera);
   const reported = useSharedValue(camera);
+  const corner = useSharedValue({ x: 0, y: 0 });
 
   useEffect(() => {
     if (!goal) return;
@@ -121,8 +131,8 @@ export function useChartGestures({ lens, surface, isShown, onTap }) {
   }, [surface, live, limits, width, height, settle]);
 
   const gesture = useMemo(
-    () => createGesture({ live, reported, limits, width, height, settle, flyTo, onTap }),
-    [live, reported, limits, width, height, settle, flyTo, onTap],
+    () => createGesture({ live, reported, corner, limits, width, height, settle, flyTo, onTap }),
+    [live, reported, corner, limits, width, height, settle, flyTo, onTap],
   );
   return { gesture, live };
 }

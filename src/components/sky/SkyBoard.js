@@ -9,6 +9,7 @@ import { Icon } from "../kit/Icon.js";
 import { Tappable } from "../kit/Tappable.js";
 import { spokenSentence } from "./aircraftWords.js";
 import { BOARD_COLUMNS, hasPassed, sortBoard } from "./boardColumns.js";
+import { GROUP_TITLES, groupOf } from "./listItems.js";
 import { NextPassCard } from "./NextPassCard.js";
 import { SteadyList } from "./SteadyList.js";
 
@@ -86,6 +87,11 @@ function BoardRow({ aircraft, units, widths, isGrey, isSelected, onOpen }) {
           {cell(aircraft, units)}
         </AppText>
       ))}
+      {aircraft.group === "low" && (
+        <AppText variant="tag" tone="secondaryText" style={styles.wholeLine}>
+          {GROUP_TITLES[groupOf(aircraft)]}
+        </AppText>
+      )}
       {aircraft.emergencyKind && (
         <AppText variant="narrowLabel" tone="danger" style={styles.wholeLine}>
           {emergencyLabel(aircraft.emergencyKind)}
@@ -155,6 +161,7 @@ export function SkyBoard({ sky, aircraft, filters, units, selectedHex, cautions,
     <SteadyList
       testID="sky-board"
       overrideProps={FIRST_DRAW}
+      stickyKey="head"
       items={items}
       order={`${filters} ${sort.key} ${sort.isReversed}`}
       renderItem={renderItem}
@@ -165,10 +172,9 @@ export function SkyBoard({ sky, aircraft, filters, units, selectedHex, cautions,
 const stylesFor = (palette) => {
   const ink = { marginHorizontal: spacing.tight, backgroundColor: palette.card };
   return {
-    card: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.hair },
+    card: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.tight },
     line: { ...ink, flexDirection: "row", flexWrap: "wrap", paddingHorizontal: spacing.snug },
     head: {
-      marginTop: spacing.tight,
       paddingTop: spacing.tight,
       borderTopLeftRadius: corners.hero,
       borderTopRightRadius: corners.hero,
@@ -178,7 +184,7 @@ const stylesFor = (palette) => {
     sortMark: { height: spacing.base },
     row: {
       alignContent: "center",
-      paddingVertical: spacing.tight,
+      paddingVertical: spacing.hair,
       borderTopWidth: 1,
       borderTopColor: palette.hairline,
     },

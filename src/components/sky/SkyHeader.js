@@ -23,7 +23,8 @@ const STATUS_TONES = {
   offline: "danger",
 };
 
-const statusOf = ({ status }) => status;
+// Back from the background the sky is old, but nothing has failed and an answer is on its way.
+const statusOf = ({ status, isFailing }) => (status === "fresh" || isFailing ? status : "loading");
 const ageOf = ({ status, time, lastSuccessAt }) =>
   status !== "fresh" && lastSuccessAt ? `${formatSpan(time - lastSuccessAt)} old` : null;
 const sessionOf = ({ session }) => session?.id;

@@ -38,13 +38,16 @@ export function SkyList({ sky, aircraft, filters, units, selectedHex, cautions, 
   const { tracked, nextPass, justPassed, time } = sky;
   const passes = justPassed.filter((pass) => filterAircraft([pass.aircraft], filters).length > 0);
   const isAllLow = !tracked && !sky.isFailing && sky.aircraft.length > 0;
+  const noticeItem = notice && { key: "notice", kind: "notice", element: notice };
+  const isFilteredOut = aircraft.length === 0 && sky.aircraft.length > 0;
   const items = [
     cautions && { key: "cautions", kind: "cautions", element: cautions },
+    isFilteredOut && noticeItem,
     tracked && { key: `nearest ${tracked.hex}`, kind: "nearest", aircraft: tracked },
     isAllLow && { key: "all low", kind: "allLow", element: <NothingOverheadCard /> },
     sky.lastSuccessAt && { key: `next ${nextPass?.aircraft.hex}`, kind: "next", nextPass },
     sky.session && { key: "lock screen", kind: "lockScreen", element: <LockScreenPanel /> },
-    notice && { key: "notice", kind: "notice", element: notice },
+    !isFilteredOut && noticeItem,
     ...groupItems({ aircraft, passes, time, showsAllPasses }),
   ].filter(Boolean);
 

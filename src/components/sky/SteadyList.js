@@ -58,15 +58,19 @@ function useSteadyItems(items, isHeld, order) {
 }
 
 /** Each item has a `key` and a `kind`. A change of `order` is the user's own, and shows at once. */
-export function SteadyList({ items, order = "", renderItem, ...list }) {
+export function SteadyList({ items, order = "", stickyKey, renderItem, ...list }) {
   const [isHeld, setIsHeld] = useState(false);
   const [grip] = useState(() => createGrip(setIsHeld));
   useEffect(() => grip.cancel, [grip]);
+  const shown = useSteadyItems(items, isHeld, order);
+  const stickyIndex = shown.findIndex(({ key }) => key === stickyKey);
+  const stickyIndices = useMemo(() => (stickyIndex < 0 ? undefined : [stickyIndex]), [stickyIndex]);
   return (
     <View style={styles.fill} {...grip.handlers}>
       <KeptPlace>
         <FlashList
-          data={useSteadyItems(items, isHeld, order)}
+          data={shown}
+          stickyHeaderIndices={stickyIndices}
           renderItem={renderItem}
           keyExtractor={keyOf}
           getItemType={kindOf}

@@ -1,5 +1,5 @@
 // What the sky views say about an aircraft, in one place so that they agree.
-import { LEVEL_FLIGHT_FT_MIN, REPEAT_SPOT_WINDOW_MS } from "../../config.js";
+import { REPEAT_SPOT_WINDOW_MS } from "../../config.js";
 import {
   aircraftLabel,
   altitudeFigure,
@@ -9,6 +9,7 @@ import {
   typeLabel,
   unitsOf,
 } from "../../format.js";
+import { climbSign } from "../../sky/motion.js";
 
 // Slower than this, an aircraft is passing by rather than coming or going.
 const ABEAM_KM_MIN = 0.1;
@@ -21,9 +22,10 @@ export function approachWord({ group, closingRateKmMin }) {
 }
 
 /** `{ word, arrow }`, or null in level flight. */
-export function climbTrend({ group, verticalRateFtMin }) {
-  if (group === "ground" || Math.abs(verticalRateFtMin ?? 0) <= LEVEL_FLIGHT_FT_MIN) return null;
-  return verticalRateFtMin > 0 ? CLIMBING : DESCENDING;
+export function climbTrend(aircraft) {
+  const sign = aircraft.group === "ground" ? 0 : climbSign(aircraft);
+  if (sign === 0) return null;
+  return sign > 0 ? CLIMBING : DESCENDING;
 }
 
 export const tagsOf = ({ emergencyKind, history, identity, isEstimate }) =>

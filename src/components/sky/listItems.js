@@ -2,14 +2,18 @@
 import { MINUTE_MS } from "../../config.js";
 import { wasJustSpotted } from "./aircraftWords.js";
 
-const TITLES = {
+export const GROUP_TITLES = {
   overhead: "Overhead",
   passed: "Just passed",
   low: "Low on the horizon",
+  unplaced: "Height unknown",
   ground: "On the ground",
 };
 // "What was that?" is nearly always one of the last few, so the rest wait behind a button.
 const PASSES_AT_FIRST = 3;
+
+export const groupOf = ({ group, elevationDeg }) =>
+  group === "low" && elevationDeg === null ? "unplaced" : group;
 
 function passedRemark(agoMs) {
   const minutes = Math.floor(agoMs / MINUTE_MS);
@@ -17,7 +21,7 @@ function passedRemark(agoMs) {
 }
 
 export function groupItems({ aircraft, passes, time, showsAllPasses }) {
-  const groups = { overhead: [], passed: [], low: [], ground: [] };
+  const groups = { overhead: [], passed: [], low: [], unplaced: [], ground: [] };
   const rowOf = (key, one, remark) => ({
     key,
     kind: "row",
@@ -25,7 +29,7 @@ export function groupItems({ aircraft, passes, time, showsAllPasses }) {
     remark,
     isSpotted: wasJustSpotted(one, time),
   });
-  for (const one of aircraft) groups[one.group].push(rowOf(one.hex, one));
+  for (const one of aircraft) groups[groupOf(one)].push(rowOf(one.hex, one));
   groups.passed = (showsAllPasses ? passes : passes.slice(0, PASSES_AT_FIRST)).map((pass) =>
     rowOf(
       `passed ${pass.aircraft.hex} ${pass.passedAt}`,
@@ -37,6 +41,8 @@ export function groupItems({ aircraft, passes, time, showsAllPasses }) {
 
   return Object.entries(groups).flatMap(([group, rows]) => {
     const count = group === "passed" ? passes.length : rows.length;
-    return count ? [{ key: group, kind: "heading", title: TITLES[group], count }, ...rows] : [];
+    return count
+      ? [{ key: group, kind: "heading", title: GROUP_TITLES[group], count }, ...rows]
+      : [];
   });
 }

@@ -23,6 +23,7 @@ const LOCATION_NOTICES = {
     explanation: "The phone is still looking. Step outside, or type where you are.",
   },
 };
+const STUCK_WARNING = "The feed keeps sending one old answer, so these aircraft may have moved on.";
 const APPROXIMATE_WARNING =
   "Your location is approximate, so directions may be far off. Allow precise location, or type where you are.";
 
@@ -85,7 +86,8 @@ export function useSkyMessages({ sky, shownCount, onClearFilters }) {
   const { backgroundWarning } = useStore(useRuntime().sessionSupport);
   const [warnedSessionId, setWarnedSessionId] = useState(null);
   const isUnwarned = sky.session && sky.session.id !== warnedSessionId;
-  const isCutOff = sky.status === "offline" || !sky.lastSuccessAt;
+  // The demo would suspend a session.
+  const offersDemo = !sky.session && (sky.status === "offline" || !sky.lastSuccessAt);
 
   const cautions = [
     sky.isFailing && {
@@ -93,8 +95,9 @@ export function useSkyMessages({ sky, shownCount, onClearFilters }) {
       message: failureSentence(sky),
       tone: sky.status === "offline" ? "danger" : "accent",
       icon: "cloud-offline-outline",
-      actions: isCutOff ? [ways.retry, ways.demo] : [ways.retry],
+      actions: offersDemo ? [ways.retry, ways.demo] : [ways.retry],
     },
+    sky.diagnostics.isFeedStuck && !sky.isFailing && { name: "stuck", message: STUCK_WARNING },
     place.problem === "approximate" && {
       name: "location",
       message: APPROXIMATE_WARNING,
