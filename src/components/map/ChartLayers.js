@@ -85,10 +85,10 @@ export const Traffic = memo(function Traffic({ view, traffic }) {
   return (
     <Acetate view={view} testID="map-traffic">
       <Paths layers={paths} />
-      <Labels labels={[...chartLabels, ...labels.filter(({ wish }) => !wish.mustShow)]} />
+      <Labels labels={[...chartLabels, ...labels.filter(({ wish }) => !wish.isFramed)]} />
       <Paths layers={[...aircraftOf(false), ...discs]} />
       <ClusterCounts clusters={clusters} />
-      <Labels labels={labels.filter(({ wish }) => wish.mustShow)} />
+      <Labels labels={labels.filter(({ wish }) => wish.isFramed)} />
       {selected && <Paths layers={selectionLayers(selected, palette)} />}
       <Paths layers={aircraftOf(true)} />
     </Acetate>
