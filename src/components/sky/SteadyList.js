@@ -1,6 +1,6 @@
 // A live list that holds its order under a finger. The figures in its rows keep moving.
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme.js";
 import { KeptPlace } from "../kit/KeptPlace";
@@ -57,6 +57,15 @@ function useSteadyItems(items, isHeld, order) {
   }, [items, held]);
 }
 
+/**
+ * New figures for the same item are drawn in slices that a touch can interrupt. A cell that has
+ * been given another item is drawn at once, since the list is about to measure it.
+ */
+function Unhurried(cell) {
+  const earlier = useDeferredValue(cell);
+  return earlier.itemKey === cell.itemKey ? earlier.children : cell.children;
+}
+
 /** Each item has a `key` and a `kind`. A change of `order` is the user's own, and shows at once. */
 export function SteadyList({ items, order = "", stickyKey, renderItem, ...list }) {
   const [isHeld, setIsHeld] = useState(false);
@@ -71,7 +80,7 @@ export function SteadyList({ items, order = "", stickyKey, renderItem, ...list }
         <FlashList
           data={shown}
           stickyHeaderIndices={stickyIndices}
-          renderItem={renderItem}
+          renderItem={(row) => <Unhurried itemKey={row.item.key}>{renderItem(row)}</Unhurried>}
           keyExtractor={keyOf}
           getItemType={kindOf}
           drawDistance={DRAW_DISTANCE_PT}
