@@ -1,7 +1,7 @@
 import { assert, jsonValue, property, string } from "fast-check";
 import { checkSettings, defaultSettings, readStoredSettings } from "../src/settings.js";
 
-test("a first launch has the spec's defaults", () => {
+test("a first launch has the usual defaults", () => {
   expect(readStoredSettings(null)).toMatchObject({
     radiusKm: 25,
     units: "metric",
