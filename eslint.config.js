@@ -39,6 +39,8 @@ export default [
     rules: {
       "import/no-cycle": ["error", { ignoreExternal: true }],
       "import/no-restricted-paths": ["error", { zones }],
+      // The reference database is built after linting.
+      "import/no-unresolved": ["error", { ignore: ["\\.db$"] }],
       "no-empty": "error",
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
