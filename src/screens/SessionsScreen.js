@@ -1,6 +1,5 @@
 // Sessions: every watch, newest first. Each opens its recap.
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useRef } from "react";
 import { StyleSheet } from "react-native";
 import { PageHeading } from "../components/kit/Headings.js";
@@ -10,6 +9,7 @@ import { KeptPlace } from "../components/kit/KeptPlace";
 import { SessionRow } from "../components/sessions/SessionRow.js";
 import { useDeleteSession, useSessionList } from "../hooks/useSessions.js";
 import { spacing } from "../theme.js";
+import { RecyclingList } from "../components/kit/RecyclingList.js";
 
 // A new session belongs in view at the top, not scrolled out of sight above it.
 const NO_ANCHOR = { disabled: true };
@@ -35,7 +35,7 @@ export function SessionsScreen({ navigation }) {
   return (
     <Page isBare>
       <KeptPlace>
-        <FlashList
+        <RecyclingList
           ref={list}
           data={query.isError ? [] : query.data}
           keyExtractor={({ id }) => id}

@@ -1,5 +1,4 @@
 // Choosing the type or airline to filter by, from those that the log holds.
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLogChoices } from "../../hooks/useLog.js";
@@ -12,6 +11,7 @@ import { Overlay } from "../kit/Overlay.js";
 import { Page } from "../kit/Page.js";
 import { OptionRow } from "./OptionRow.js";
 import { SearchField } from "./SearchField.js";
+import { RecyclingList } from "../kit/RecyclingList.js";
 
 const keyOf = ({ code }) => code ?? "any";
 
@@ -68,7 +68,7 @@ export function CodeChooser({ log, facet, value, onChoose, onClose }) {
           />
         </View>
         <View role="radiogroup" aria-label={title} style={styles.options}>
-          <FlashList
+          <RecyclingList
             data={search ? found : [{ code: null, name: `Any ${facet}` }, ...found]}
             renderItem={renderItem}
             keyExtractor={keyOf}

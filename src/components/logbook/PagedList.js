@@ -1,11 +1,11 @@
 // A list that reads on as it scrolls, under a header that scrolls with it.
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme.js";
 import { LoadingBlocks, ReadFailure } from "../kit/Notices.js";
 import { KeptPlace } from "../kit/KeptPlace";
+import { RecyclingList } from "../kit/RecyclingList.js";
 
 const SCREENS_READ_AHEAD = 2;
 // A new filter or order replaces the rows, so the list must not scroll to follow one of them.
@@ -27,7 +27,7 @@ export function PagedList({ testID, rows, renderItem, header, ...end }) {
   useScrollToTop(list);
   return (
     <KeptPlace>
-      <FlashList
+      <RecyclingList
         ref={list}
         testID={testID}
         data={rows}

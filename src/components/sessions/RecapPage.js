@@ -1,6 +1,5 @@
 // One session's recap: its summary over its spots, with sharing and deleting.
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { useNames } from "../../hooks/useNames.js";
@@ -15,6 +14,7 @@ import { SpotCard } from "../logbook/SpotCard.js";
 import { cardFactsOf } from "./cardFacts.js";
 import { RecapSummary } from "./RecapSummary.js";
 import { SharePreview } from "./SharePreview.js";
+import { RecyclingList } from "../kit/RecyclingList.js";
 
 export function RecapPage({ recap }) {
   const { session, closest, spots, detectionCount, spotCount } = recap;
@@ -56,7 +56,7 @@ export function RecapPage({ recap }) {
       }
     >
       <KeptPlace>
-        <FlashList
+        <RecyclingList
           tabIndex={0}
           data={spots}
           keyExtractor={({ id }) => id}

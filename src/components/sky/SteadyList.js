@@ -1,9 +1,9 @@
 // A live list that holds its order under a finger. The figures in its rows keep moving.
-import { FlashList } from "@shopify/flash-list";
 import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "../../theme.js";
 import { KeptPlace } from "../kit/KeptPlace";
+import { RecyclingList } from "../kit/RecyclingList.js";
 
 // Long enough for a finger that lifts from a scroll to come down on a row.
 const SETTLE_MS = 1200;
@@ -77,7 +77,7 @@ export function SteadyList({ items, order = "", stickyKey, renderItem, ...list }
   return (
     <View style={styles.fill} {...grip.handlers}>
       <KeptPlace>
-        <FlashList
+        <RecyclingList
           data={shown}
           stickyHeaderIndices={stickyIndices}
           renderItem={(row) => <Unhurried itemKey={row.item.key}>{renderItem(row)}</Unhurried>}

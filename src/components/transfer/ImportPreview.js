@@ -1,5 +1,4 @@
 // What a CSV would add, after each row that it cannot add and why.
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
 import { aircraftLabel, formatCount, joinFacts } from "../../format.js";
@@ -11,6 +10,7 @@ import { GroupHeading, PageHeading } from "../kit/Headings.js";
 import { formatDay } from "../logbook/logWords.js";
 import { TransferStep } from "./TransferStep.js";
 import { addedPhrase, previewNotes } from "./transferWords.js";
+import { RecyclingList } from "../kit/RecyclingList.js";
 
 const section = (title, items, toLine) =>
   items.length === 0 ? [] : [{ heading: title, count: items.length }].concat(items.map(toLine));
@@ -91,7 +91,7 @@ export function ImportPreview({ transfer }) {
       action={Boolean(additions) && { label: `Add ${additions}`, onPress: importSpots }}
       leaveLabel={additions ? "Cancel" : "Close"}
     >
-      <FlashList
+      <RecyclingList
         tabIndex={0}
         data={lines}
         renderItem={renderLine}
